@@ -1,0 +1,82 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+/** Top to bottom. A folder imports from its own row and the rows below it. */
+const LAYERS = [
+  ['navigation', 'providers'],
+  ['features'],
+  ['components', 'hooks'],
+  ['services'],
+  ['db'],
+  ['i18n', 'constants'],
+  ['domain'],
+];
+const folders = (rows) => rows.flat().map((name) => `./src/${name}`);
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: {
+      // TypeScript checks these itself, and much faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: LAYERS.slice(1).map((row, above) => ({
+            target: folders([row]),
+            from: folders(LAYERS.slice(0, above + 1)),
+            message: 'Imports run down the layers in docs/architecture.md.',
+          })),
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        { name: 'victory-native', message: 'Only components/charts draws with victory-native.' },
+        { name: 'react-native', importNames: ['Alert'], message: 'Use ask() from hooks/feedback.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
+          message: 'Colours live in constants/theme.',
+        },
+        {
+          selector: 'ImportExpression',
+          message:
+            'A second split point makes the bundler load shared code at start-up. See navigation/useDeferred.',
+        },
+      ],
+    },
+  },
+  { files: ['src/components/charts/**'], rules: { 'no-restricted-imports': 'off' } },
+  {
+    files: ['src/constants/theme.ts', 'src/navigation/useDeferred.ts'],
+    rules: { 'no-restricted-syntax': 'off' },
+  },
+  {
+    files: ['src/domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo*', 'drizzle*'] }],
+    },
+  },
+]);

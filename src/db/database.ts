@@ -1,0 +1,68 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { Connection, SqlValue } from './connection';
+
+/** Typed queries, and `rows` for plain SQL. */
+export type Db = SqliteRemoteDatabase & Pick<Connection, 'rows'>;
+
+export interface Environment {
+  now(): number;
+  newId(): string;
+}
+
+export interface Database extends Environment {
+  /** Each statement waits its turn. Inside a transaction, use the transaction's own `Db`. */
+  db: Db;
+  /** Runs a job alone, all or nothing, then tells the listeners. */
+  transaction<T>(job: (db: Db) => Promise<T>): Promise<T>;
+  /** Calls back after each committed transaction. Returns the way to stop. */
+  onCommit(listener: () => void): () => void;
+}
+
+function dbOver(rows: Connection['rows']): Db {
+  const orm = drizzle(async (sql, params: SqlValue[], method) => {
+    const result = await rows(sql, params);
+    return { rows: (method === 'get' ? result[0] : result) as unknown[] };
+  });
+  return Object.assign(orm, { rows });
+}
+
+export async function atomically<T>(connection: Connection, job: () => Promise<T>): Promise<T> {
+  await connection.script('begin immediate');
+  try {
+    const result = await job();
+    await connection.script('commit');
+    return result;
+  } catch (error) {
+    // SQLite rolls back by itself on a full disk, and then refuses this; the first error is the one to show.
+    await connection.script('rollback').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Puts all access through one queue, since a query that overlaps a transaction would join it. */
+export function createDatabase(connection: Connection, environment: Environment): Database {
+  const listeners = new Set<() => void>();
+  const direct = dbOver(connection.rows);
+  let tail: Promise<unknown> = Promise.resolve();
+
+  function enqueue<T>(job: () => Promise<T>): Promise<T> {
+    const result = tail.then(job);
+    tail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    ...environment,
+    db: dbOver((sql, params) => enqueue(() => connection.rows(sql, params))),
+    async transaction(job) {
+      const result = await enqueue(() => atomically(connection, () => job(direct)));
+      listeners.forEach((listener) => listener());
+      return result;
+    },
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

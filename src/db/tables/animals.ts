@@ -1,0 +1,57 @@
+import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Species } from '../../domain/species';
+import type { HealthStatus, LeavingReason, Sex } from '../../domain/vocabulary';
+import { liveIndex, sparseIndex, stamped } from './columns';
+
+export const animals = sqliteTable(
+  'animal',
+  {
+    ...stamped(),
+    operationId: text(),
+    name: text().notNull(),
+    species: text().$type<Species>().notNull(),
+    subSpecies: text(),
+    breed: text(),
+    sex: text().$type<Sex>().notNull(),
+    birthDate: text(),
+    earTag: text(),
+    microchip: text(),
+    tattoo: text(),
+    passportNo: text(),
+    sireId: text(),
+    damId: text(),
+    profilePhotoId: text(),
+    leftOn: text(),
+    leftReason: text().$type<LeavingReason>(),
+    notes: text(),
+
+    // Derived on this device by rules/animals and rules/animalSummary.
+    sortKey: text().notNull(),
+    searchText: text().notNull(),
+    tagKey: text(),
+    /** Sorts by ear tag, or by name where there is none. */
+    tagSortKey: text().notNull(),
+    groupId: text(),
+    /** The group's operation, or the animal's own while it is in no group. */
+    homeOperationId: text(),
+    healthStatus: text().$type<HealthStatus>().notNull().default('healthy'),
+    withdrawalThrough: text(),
+    weightKg: real(),
+    weighedOn: text(),
+  },
+  (t) => [
+    liveIndex('animal_list', t.leftOn, t.sortKey),
+    liveIndex('animal_species', t.species, t.leftOn, t.sortKey),
+    liveIndex('animal_operation', t.homeOperationId, t.leftOn, t.sortKey),
+    sparseIndex('animal_group', t.groupId, t.leftOn, t.sortKey),
+    sparseIndex('animal_tag', t.tagKey),
+    sparseIndex('animal_chip', t.microchip),
+    sparseIndex('animal_sire', t.sireId),
+    sparseIndex('animal_dam', t.damId),
+  ],
+);
+
+export type AnimalRow = typeof animals.$inferSelect;
+
+export const animalTables = { animal: animals };

@@ -1,0 +1,27 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { MassUnit } from '../../domain/units';
+import { sparseIndex, stamped, subject } from './columns';
+
+const nutrients = () => ({ proteinG: real(), fatG: real(), fibreG: real(), energyKcal: real() });
+
+export const feeds = sqliteTable('feed', { ...stamped(), name: text().notNull(), ...nutrients() });
+
+export const rationItems = sqliteTable(
+  'rationItem',
+  {
+    ...stamped(),
+    ...subject(),
+    feedId: text().notNull(),
+    amount: real().notNull(),
+    unit: text().$type<MassUnit>().notNull(),
+    timesPerDay: integer().notNull(),
+    startDate: text().notNull(),
+    endDate: text(),
+  },
+  (t) => [sparseIndex('ration_animal', t.animalId), sparseIndex('ration_group', t.groupId)],
+);
+
+export const nutrientTargets = sqliteTable('nutrientTarget', { ...stamped(), ...subject(), ...nutrients() });
+
+export const feedingTables = { feed: feeds, rationItem: rationItems, nutrientTarget: nutrientTargets };

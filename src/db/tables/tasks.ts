@@ -1,0 +1,25 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Fields } from '../../domain/records';
+import { liveIndex, sparseIndex, stamped, subject } from './columns';
+
+export const tasks = sqliteTable(
+  'task',
+  {
+    ...stamped(),
+    ...subject(),
+    title: text().notNull(),
+    dueAt: text().notNull(),
+    repeat: text().$type<Fields<'task'>['repeat']>().notNull(),
+    status: text().$type<Fields<'task'>['status']>().notNull(),
+    sourceEventId: text(),
+  },
+  (t) => [
+    liveIndex('task_due', t.status, t.dueAt),
+    sparseIndex('task_animal', t.animalId),
+    sparseIndex('task_group', t.groupId),
+    sparseIndex('task_source', t.sourceEventId),
+  ],
+);
+
+export const taskTables = { task: tasks };

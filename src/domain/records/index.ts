@@ -1,0 +1,44 @@
+import type * as z from 'zod/mini';
+
+import { animalKinds } from './animals';
+import { feedingKinds } from './feeding';
+import { groupKinds } from './groups';
+import { healthKinds } from './health';
+import { lineageKinds } from './lineage';
+import { logKinds } from './logs';
+import { photoKinds } from './photos';
+import { taskKinds } from './tasks';
+
+/** Every kind of record that is saved, synced and backed up. */
+export const RECORD_KINDS = {
+  ...groupKinds,
+  ...animalKinds,
+  ...healthKinds,
+  ...feedingKinds,
+  ...logKinds,
+  ...lineageKinds,
+  ...photoKinds,
+  ...taskKinds,
+};
+
+export type Kind = keyof typeof RECORD_KINDS;
+export const KINDS = Object.keys(RECORD_KINDS) as Kind[];
+
+/** What every record has. Stamps are milliseconds since 1970. */
+export type Stamped = {
+  id: string;
+  createdAt: number;
+  updatedAt: number;
+  deleted: boolean;
+};
+
+export type Fields<K extends Kind> = z.output<(typeof RECORD_KINDS)[K]['schema']>;
+export type Stored<K extends Kind> = Stamped & Fields<K>;
+
+/** With the id of a stored record, the fields to change. Otherwise a new record. */
+export type Patch<K extends Kind> = { [F in keyof Fields<K>]?: Fields<K>[F] | null } & {
+  id?: string;
+  deleted?: boolean;
+};
+
+export const fieldNamesOf = (kind: Kind): string[] => Object.keys(RECORD_KINDS[kind].schema.shape);

@@ -1,0 +1,43 @@
+import type * as z from 'zod/mini';
+
+import { dateOf, type IsoDate } from '../dates';
+import { isOneOf } from '../lists';
+import { InvalidInput, type Problem, PROBLEM_CODES } from '../problems';
+import { type Fields, type Kind, RECORD_KINDS } from '.';
+
+type Values = Record<string, unknown>;
+
+function problemOf(issue: z.core.$ZodIssue, value: unknown): Problem {
+  if (!isOneOf(PROBLEM_CODES, issue.message))
+    return { code: value == null || value === '' ? 'required' : 'invalid' };
+  if (issue.code === 'too_big') return { code: issue.message, values: { limit: Number(issue.maximum) } };
+  if (issue.code === 'too_small') return { code: issue.message, values: { limit: Number(issue.minimum) } };
+  return { code: issue.message };
+}
+
+/**
+ * The tidied fields of a record, or `InvalidInput`. A date that `previous` already held is not
+ * checked against today, because it may come from a device in a time zone further east.
+ */
+export function validFields<K extends Kind>(
+  kind: K,
+  input: Values,
+  today: IsoDate,
+  previous?: Values,
+): Fields<K> {
+  const { schema, past } = RECORD_KINDS[kind];
+  const result = schema.safeParse(input);
+  const problems: Record<string, Problem> = {};
+  for (const issue of result.error?.issues ?? []) {
+    const name = String(issue.path[0]);
+    problems[name] ??= problemOf(issue, input[name]);
+  }
+  for (const name of past) {
+    const value = input[name];
+    if (typeof value === 'string' && value !== previous?.[name] && dateOf(value) > today) {
+      problems[name] ??= { code: 'inFuture' };
+    }
+  }
+  if (Object.keys(problems).length > 0) throw new InvalidInput(problems);
+  return result.data as Fields<K>;
+}

@@ -1,0 +1,26 @@
+/** Lower case without accents, so that "MÜLLER" and "muller" are the same. */
+export const foldText = (text: string): string =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss');
+
+/** Folded and without spaces: how searches and identifiers are compared. */
+export const matchKey = (text: string): string => foldText(text).replace(/\s+/g, '');
+
+const spellOutUmlauts = (text: string) => text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+
+/** What a search looks through. A `matchKey` of the query never matches across two values. */
+export function searchTextOf(...values: (string | null)[]): string {
+  const spellings = values.flatMap((value) => (value ? [value, spellOutUmlauts(value)] : []));
+  return [...new Set(spellings)].map(matchKey).join('\n');
+}
+
+/** Sorts by plain comparison as people expect: "Ewe 2" before "Ewe 10". */
+export const sortKeyOf = (text: string): string =>
+  foldText(text).replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, '0') + digits);
+
+/** Joins the parts that are there: "Beagle · 4 years". */
+export const joinParts = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import initSqlJs, { type Database as SqlJs } from 'sql.js';
+
+import type { Connection, SqlValue } from '@/db/connection';
+import { createDatabase, type Database } from '@/db/database';
+import { storedEntitlement } from '@/db/localValues';
+import { migrate } from '@/db/migrate';
+import { write } from '@/db/write';
+import type { Kind, Patch } from '@/domain/records';
+
+/** Real SQLite in memory, empty or from the bytes of a database file. */
+export async function memoryConnection(bytes?: Uint8Array): Promise<Connection & { sqlite: SqlJs }> {
+  const sqlite = new (await initSqlJs()).Database(bytes);
+  return {
+    sqlite,
+    script: async (sql) => void sqlite.exec(sql),
+    async rows(sql, params) {
+      const statement = sqlite.prepare(sql, params);
+      try {
+        const rows: SqlValue[][] = [];
+        while (statement.step()) rows.push(statement.get() as SqlValue[]);
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+  };
+}
+
+export type TestDatabase = Database & { sqlite: SqlJs };
+
+interface Options {
+  pro?: boolean;
+  now?: () => number;
+  newId?: () => string;
+  bytes?: Uint8Array;
+}
+
+/** A migrated database of its own, with Pro unless told otherwise. */
+export async function openTestDatabase(options: Options = {}): Promise<TestDatabase> {
+  const { pro = true, now = () => Date.now(), newId = randomUUID, bytes } = options;
+  const connection = await memoryConnection(bytes);
+  await migrate(connection);
+  const database = createDatabase(connection, { now, newId });
+  if (pro) await storedEntitlement.set(database.db, { isPro: true, verifiedAt: now() });
+  return { ...database, sqlite: connection.sqlite };
+}
+
+/** Saves one record through the write path. */
+export const saveOne = async <K extends Kind>(database: Database, kind: K, patch: Patch<K>) =>
+  (await write(database, (writer) => writer.save(kind, patch))).value;
