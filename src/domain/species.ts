@@ -43,3 +43,6 @@ export const taxonOf = (subject: Classified): Taxon => codedSubSpecies(subject) 
 
 export const isEquine = (subject: Classified): boolean =>
   isOneOf(['horse', 'donkey', 'mule'], taxonOf(subject));
+
+/** Whether withdrawal periods can apply. Rabbits count as rodents here, and bees as insects. */
+export const mayGiveFood = ({ species }: Classified): boolean => species !== 'dog' && species !== 'cat';

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { palette, space } from '@/constants/theme';
+import type { QueryState } from '@/hooks/queries';
+import { useText } from '@/i18n/locale';
+
+import { Button } from './Button';
+import { IconDisc, type IconName } from './Icon';
+import { Heading, Txt } from './Txt';
+
+interface BlankProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: { label: string; onPress(): unknown };
+}
+
+/** What stands in place of content that is not there, with the next step. */
+export function Blank({ icon, title, hint, action }: BlankProps) {
+  return (
+    <View style={styles.centre}>
+      <IconDisc name={icon} size={72} fill="cream" />
+      <Heading centred>{title}</Heading>
+      {hint && (
+        <Txt variant="small" colour="muted" centred>
+          {hint}
+        </Txt>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+export function NoMatches({ action }: Pick<BlankProps, 'action'>) {
+  const t = useText();
+  return (
+    <Blank
+      icon="search-outline"
+      title={t('common.noMatches')}
+      hint={t('common.noMatchesHint')}
+      action={action}
+    />
+  );
+}
+
+export function Spinner() {
+  const t = useText();
+  return (
+    <View style={styles.centre}>
+      <ActivityIndicator aria-label={t('common.loading')} color={palette.blue} />
+    </View>
+  );
+}
+
+export function Failed({ onRetry }: { onRetry(): unknown }) {
+  const t = useText();
+  return (
+    <Blank
+      icon="alert-circle-outline"
+      title={t('common.failure.screen')}
+      hint={t('common.failure.screenHint')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+export const isReady = <T,>(query: QueryState<T>): query is QueryState<T> & { data: NonNullable<T> } =>
+  query.data != null && !query.isError;
+
+/** A query's loading, retry or "no longer here" state. */
+export function Unready({ query }: { query: QueryState<unknown> }) {
+  const t = useText();
+  if (query.isError) return <Failed onRetry={() => query.refetch()} />;
+  if (query.data === undefined) return <Spinner />;
+  return <Blank icon="help-outline" title={t('common.gone')} hint={t('common.goneHint')} />;
+}
+
+/** Shows its children once the query has an answer other than null. */
+export function Loaded<T>({
+  query,
+  children,
+}: {
+  query: QueryState<T>;
+  children(data: NonNullable<T>): ReactNode;
+}) {
+  return isReady(query) ? children(query.data) : <Unready query={query} />;
+}
+
+const styles = StyleSheet.create({
+  centre: { alignItems: 'center', gap: space.md, paddingHorizontal: space.md, paddingVertical: 40 },
+  action: { marginTop: space.sm, paddingHorizontal: space.xl, maxWidth: '100%' },
+});

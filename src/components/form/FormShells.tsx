@@ -1,0 +1,133 @@
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import { size, space } from '@/constants/theme';
+import type { EntryForm } from '@/hooks/form/useEntryForm';
+import { useText } from '@/i18n/locale';
+
+import { Button, IconButton } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Notice } from '../common/Notice';
+import { Column, Line } from '../common/Stack';
+import { Tap } from '../common/Tap';
+import { Txt } from '../common/Txt';
+import { ScrollPage } from '../layout/Page';
+import { Sheet } from '../modal/Sheet';
+import { FaultReport } from './FieldFrame';
+
+interface Props<V> {
+  form: EntryForm<V>;
+  title: string;
+  saveLabel?: string;
+  /** Adds a delete button. The form closes when it resolves with something true. */
+  onDelete?(): Promise<unknown>;
+  children: ReactNode;
+}
+
+function DraftNotice<V>({ form }: { form: EntryForm<V> }) {
+  const t = useText();
+  if (!form.isRestored) return null;
+  return (
+    <Notice text={t('common.draftRestored')} action={{ label: t('common.discard'), onPress: form.reset }} />
+  );
+}
+
+function Actions<V>({ form, saveLabel, onDelete }: Pick<Props<V>, 'form' | 'saveLabel' | 'onDelete'>) {
+  const t = useText();
+  const remove = async () => (await onDelete?.()) && form.abandon();
+  return (
+    <>
+      {form.failure && <Notice isAlert tone="danger" text={form.failure} />}
+      <Line>
+        {onDelete && (
+          <IconButton
+            icon="trash-outline"
+            label={t('common.delete')}
+            colour="red"
+            fill="paleRed"
+            onPress={remove}
+            style={styles.remove}
+          />
+        )}
+        <Button label={saveLabel ?? t('common.save')} onPress={form.submit} style={styles.save} />
+      </Line>
+    </>
+  );
+}
+
+/** A long form: cards of fields, with Save pinned at the foot. A refused save scrolls to the first fault. */
+export function FormPage<V>({ title, children, ...actions }: Props<V>) {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const isScrolling = useRef(false);
+  const { refusals } = actions.form;
+
+  useEffect(() => {
+    isScrolling.current = false;
+  }, [refusals]);
+
+  const showFault = useCallback((field: View) => {
+    if (isScrolling.current || !content.current) return;
+    isScrolling.current = true;
+    field.measureLayout(content.current, (_x, y) =>
+      scroll.current?.scrollTo({ y: Math.max(0, y - size.header) }),
+    );
+  }, []);
+
+  return (
+    <ScrollPage title={title} scrollRef={scroll} footer={<Actions {...actions} />}>
+      <View ref={content} collapsable={false} style={styles.content}>
+        <DraftNotice form={actions.form} />
+        <FaultReport value={showFault}>{children}</FaultReport>
+      </View>
+    </ScrollPage>
+  );
+}
+
+/** A quick entry, as the screen of a `sheetRoute`. */
+export function FormSheet<V>({ title, children, ...actions }: Props<V>) {
+  return (
+    <Sheet title={title} isGuarded={actions.form.isDirty}>
+      <DraftNotice form={actions.form} />
+      {children}
+      <Actions {...actions} />
+    </Sheet>
+  );
+}
+
+/** Fields that most entries do without. They show once asked for, or while one has a value or a fault. */
+export function MoreFields({
+  label,
+  isInUse,
+  children,
+}: {
+  label?: string;
+  isInUse: boolean;
+  children: ReactNode;
+}) {
+  const t = useText();
+  const [isOpen, setOpen] = useState(isInUse);
+  if (isInUse && !isOpen) setOpen(true);
+  if (isOpen) return <Column>{children}</Column>;
+  return (
+    <Tap aria-expanded={false} onPress={() => setOpen(true)} style={styles.more}>
+      <Txt variant="label" colour="blue">
+        {label ?? t('common.more')}
+      </Txt>
+      <Icon name="chevron-down" size={16} colour="blue" />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  save: { flex: 1 },
+  remove: { width: size.button, height: size.button, borderRadius: 18 },
+  more: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.xs,
+    minHeight: size.touch,
+  },
+});

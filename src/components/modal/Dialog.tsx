@@ -1,0 +1,64 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { palette, radius, space } from '@/constants/theme';
+import { useFeedback } from '@/hooks/feedback';
+import { useText } from '@/i18n/locale';
+
+import { Button } from '../common/Button';
+import { Heading, Txt } from '../common/Txt';
+
+/** Shows the question that `ask` is waiting on. */
+export function Dialog() {
+  const t = useText();
+  const question = useFeedback((state) => state.question);
+  if (!question) return null;
+  const dismiss = () => question.answer(null);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={question.title}
+      onRequestClose={dismiss}
+    >
+      <View style={styles.backdrop}>
+        <ScrollView style={styles.box} contentContainerStyle={styles.content}>
+          <Heading centred>{question.title}</Heading>
+          {question.message && (
+            <Txt variant="small" colour="muted" centred style={styles.message}>
+              {question.message}
+            </Txt>
+          )}
+          {question.choices.map(({ value, label, isDanger }) => (
+            <Button
+              key={value}
+              label={label}
+              look={isDanger ? 'danger' : 'primary'}
+              onPress={() => question.answer(value)}
+            />
+          ))}
+          <Button look="outline" label={question.cancelLabel ?? t('common.cancel')} onPress={dismiss} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.gutter,
+    backgroundColor: palette.backdrop,
+  },
+  box: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.page,
+  },
+  content: { gap: space.sm, padding: space.xl },
+  message: { marginBottom: space.sm },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Avatar } from '@/components/common/Avatar';
+import { ListRow } from '@/components/common/ListRow';
+import { taxonOf } from '@/domain/species';
+import { joinParts } from '@/domain/text';
+import { useFormat } from '@/i18n/locale';
+
+import type { AnimalCardData } from '../queries';
+import { StatusBadges } from './StatusBadges';
+
+interface Props {
+  animal: AnimalCardData;
+  trailing?: ReactNode;
+  onPress(): unknown;
+}
+
+export function AnimalCard({ animal, trailing, onPress }: Props) {
+  const format = useFormat();
+  const { name, earTag, weightKg } = animal;
+  return (
+    <ListRow
+      title={name}
+      caption={joinParts(
+        format.taxon(animal),
+        earTag !== name && earTag,
+        weightKg !== null && format.amount(weightKg, 'mass'),
+      )}
+      leading={<Avatar taxon={taxonOf(animal)} photoFile={animal.photoFile} />}
+      badges={<StatusBadges animal={animal} />}
+      trailing={trailing}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { ScreensOf } from '@/hooks/routing';
+
+import type { animalRoutes } from '../routes';
+import { AnimalDetailScreen } from './AnimalDetailScreen';
+import { AnimalFormScreen } from './AnimalFormScreen';
+import { FiltersSheet } from './FiltersSheet';
+import { LeaveSheet } from './LeaveSheet';
+
+export const animalScreens: ScreensOf<typeof animalRoutes> = {
+  AnimalForm: () => AnimalFormScreen,
+  AnimalDetail: () => AnimalDetailScreen,
+  AnimalLeave: () => LeaveSheet,
+  AnimalFilters: () => FiltersSheet,
+};

@@ -1,0 +1,5 @@
+import type { Animal } from '@/features/animals/queries';
+
+export function BreedingCard(_: { animal: Animal }) {
+  return null;
+}

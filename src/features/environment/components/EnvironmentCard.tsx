@@ -1,0 +1,3 @@
+export function EnvironmentCard(_: { operationId: string }) {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { Notice } from '@/components/common/Notice';
+import { joinParts } from '@/domain/text';
+import { useLiveQuery } from '@/hooks/queries';
+import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/i18n/locale';
+
+import { courseText, withdrawalText } from '../describe';
+import { careOn } from '../queries';
+
+/** Allergies, current medication and any running withdrawal. */
+export function CareNotices({ animalId }: { animalId: string }) {
+  const format = useFormat();
+  const { t } = format;
+  const today = useToday();
+  const { data, isError, refetch } = useLiveQuery(['care', animalId, today], (db) =>
+    careOn(db, animalId, today),
+  );
+  // Silence would read as "no allergies".
+  if (isError)
+    return (
+      <Notice
+        tone="danger"
+        text={t('common.failure.screen')}
+        action={{ label: t('common.retry'), onPress: refetch }}
+      />
+    );
+  if (!data) return null;
+  const allergies = data.allergies.map(({ title }) => title).join(', ');
+  const medication = data.medication
+    .map((event) => joinParts(event.title, courseText(event, format)))
+    .join('\n');
+  const withdrawals = data.withdrawals.map((withdrawal) => withdrawalText(withdrawal, format)).join('\n');
+  return (
+    <>
+      {allergies !== '' && <Notice tone="danger" title={t('health.allergies')} text={allergies} />}
+      {medication !== '' && <Notice icon="medical" title={t('health.currentMedication')} text={medication} />}
+      {withdrawals !== '' && (
+        <Notice tone="warning" icon="hourglass" title={t('health.withdrawal')} text={withdrawals} />
+      )}
+    </>
+  );
+}

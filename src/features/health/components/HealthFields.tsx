@@ -1,0 +1,145 @@
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Line } from '@/components/common/Stack';
+import { Txt } from '@/components/common/Txt';
+import { optionsOf } from '@/components/form/Choices';
+import { FieldRow } from '@/components/form/FieldFrame';
+import { CheckField, ChoiceField, DateField, NumberField, TextField } from '@/components/form/Fields';
+import { MoreFields } from '@/components/form/FormShells';
+import { addToDate, isIsoDate } from '@/domain/dates';
+import { HEALTH_TYPES } from '@/domain/vocabulary';
+import { FOODS, WITHDRAWAL_DAYS_FIELD } from '@/domain/withdrawal';
+import type { EntryForm } from '@/hooks/form/useEntryForm';
+import { useLiveQuery } from '@/hooks/queries';
+import { useText } from '@/i18n/locale';
+
+import { COURSE_KINDS, hasWithdrawal, type HealthValues, isTreatment } from '../healthForm';
+import { usedTitles } from '../queries';
+
+interface Props {
+  form: EntryForm<HealthValues>;
+}
+
+/** `givesFood` adds the withdrawal fields. */
+export function HealthFields({ form, givesFood }: Props & { givesFood: boolean }) {
+  const t = useText();
+  const { values } = form;
+  const treats = isTreatment(values.type);
+  return (
+    <>
+      <Card look="grey" title={t('health.what')}>
+        <ChoiceField
+          form={form}
+          name="type"
+          label={t('health.type')}
+          options={optionsOf(HEALTH_TYPES, (type) => t(`healthType.${type}`))}
+        />
+        <TextField form={form} name="title" label={t('health.eventTitle')} />
+        <TitleSuggestions form={form} />
+        <DateField form={form} name="date" label={t('common.date')} />
+        {(treats || values.dose !== '') && <TextField form={form} name="dose" label={t('health.dose')} />}
+        {values.type === 'medication' && <CourseFields form={form} />}
+        <TextField form={form} name="notes" label={t('common.notes')} multiline />
+      </Card>
+      {((treats && givesFood) || hasWithdrawal(values)) && <WithdrawalFields form={form} />}
+      <FollowUpFields form={form} />
+      <MoreFields isInUse={values.vet + values.supplier + values.receiptNo !== ''}>
+        <Card look="grey">
+          <TextField form={form} name="vet" label={t('health.vet')} />
+          <TextField form={form} name="supplier" label={t('health.supplier')} />
+          <TextField form={form} name="receiptNo" label={t('health.receiptNo')} />
+        </Card>
+      </MoreFields>
+    </>
+  );
+}
+
+function TitleSuggestions({ form }: Props) {
+  const t = useText();
+  const { type, title } = form.values;
+  const titles = useLiveQuery(['titles', type, title], (db) => usedTitles(db, type, title), {
+    keepPrevious: true,
+  }).data;
+  if (!titles?.length) return null;
+  return (
+    <Line wrap role="group" aria-label={t('health.usedBefore')}>
+      {titles.map((used) => (
+        <Button
+          key={used}
+          compact
+          look="outline"
+          icon="time-outline"
+          label={used}
+          onPress={() => form.change({ title: used })}
+        />
+      ))}
+    </Line>
+  );
+}
+
+function CourseFields({ form }: Props) {
+  const t = useText();
+  const { course } = form.values;
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="course"
+        look="segments"
+        label={t('health.course')}
+        options={optionsOf(COURSE_KINDS, (kind) => t(`health.courseKind.${kind}`))}
+      />
+      {course === 'until' && <DateField form={form} name="endDate" label={t('health.lastDose')} />}
+      {course !== 'once' && (
+        <NumberField form={form} name="timesPerDay" whole label={t('health.timesPerDay')} />
+      )}
+      {course !== 'once' && <CheckField form={form} name="remindDoses" label={t('health.remindDoses')} />}
+    </>
+  );
+}
+
+function WithdrawalFields({ form }: Props) {
+  const t = useText();
+  return (
+    <Card look="grey" title={t('health.withdrawal')}>
+      <Txt variant="caption" colour="muted">
+        {t('health.withdrawalHint')}
+      </Txt>
+      <FieldRow minWidth={96}>
+        {FOODS.map((food) => (
+          <NumberField
+            key={food}
+            form={form}
+            name={WITHDRAWAL_DAYS_FIELD[food]}
+            whole
+            label={t('health.withdrawalDays', { food: t(`food.${food}`) })}
+          />
+        ))}
+      </FieldRow>
+    </Card>
+  );
+}
+
+function FollowUpFields({ form }: Props) {
+  const t = useText();
+  const { date, nextDue } = form.values;
+  return (
+    <Card look="grey" title={t('health.followUp')}>
+      <DateField form={form} name="nextDue" label={t('health.nextDue')} isOptional />
+      {nextDue !== '' && <CheckField form={form} name="remindNextDue" label={t('health.remindNextDue')} />}
+      {nextDue === '' && isIsoDate(date) && (
+        <Line wrap>
+          {[3, 6, 12].map((count) => (
+            <Button
+              key={count}
+              compact
+              look="outline"
+              label={t('health.inMonths', { count })}
+              onPress={() => form.change({ nextDue: addToDate(date, count, 'month') })}
+            />
+          ))}
+        </Line>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { joinParts } from '@/domain/text';
+import type { Withdrawal } from '@/domain/withdrawal';
+import type { Format } from '@/i18n/format';
+
+import type { HealthEntry } from './queries';
+
+export const withdrawalText = ({ food, through, product }: Withdrawal, { t, date }: Format): string =>
+  t('health.blocked', { food: t(`food.${food}`), date: date(through), product });
+
+/** "5 mg · 2× a day · until 7 Mar 2027". */
+export const courseText = (
+  { dose, timesPerDay, endDate, ongoing }: HealthEntry,
+  { t, date }: Format,
+): string =>
+  joinParts(
+    dose,
+    timesPerDay !== null && t('health.perDay', { count: timesPerDay }),
+    endDate && t('health.until', { date: date(endDate) }),
+    ongoing && t('health.ongoing'),
+  );

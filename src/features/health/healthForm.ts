@@ -1,0 +1,56 @@
+import type { IsoDate } from '@/domain/dates';
+import type { Patch, Stored } from '@/domain/records';
+import type { HealthType } from '@/domain/vocabulary';
+import type { Reader } from '@/hooks/form/reader';
+import type { Format } from '@/i18n/format';
+
+export const COURSE_KINDS = ['once', 'until', 'ongoing'] as const;
+
+/** The types that can have a dose and a withdrawal period. */
+export const isTreatment = (type: HealthType): boolean => type !== 'allergy' && type !== 'injury';
+
+export function healthValues(event: Stored<'healthEvent'> | null, today: IsoDate, { input }: Format) {
+  return {
+    type: event?.type ?? 'vaccination',
+    title: event?.title ?? '',
+    date: event?.date ?? today,
+    dose: event?.dose ?? '',
+    notes: event?.notes ?? '',
+    course: (event?.ongoing ? 'ongoing' : event?.endDate ? 'until' : 'once') as (typeof COURSE_KINDS)[number],
+    endDate: event?.endDate ?? '',
+    timesPerDay: input(event?.timesPerDay),
+    remindDoses: event?.remindDoses ?? false,
+    nextDue: event?.nextDue ?? '',
+    remindNextDue: event?.remindNextDue ?? true,
+    withdrawalMeatDays: input(event?.withdrawalMeatDays),
+    withdrawalMilkDays: input(event?.withdrawalMilkDays),
+    withdrawalEggDays: input(event?.withdrawalEggDays),
+    vet: event?.vet ?? '',
+    supplier: event?.supplier ?? '',
+    receiptNo: event?.receiptNo ?? '',
+  };
+}
+
+export type HealthValues = ReturnType<typeof healthValues>;
+
+export const hasWithdrawal = (values: HealthValues): boolean =>
+  values.withdrawalMeatDays + values.withdrawalMilkDays + values.withdrawalEggDays !== '';
+
+/** The course of a type that has none is hidden, and so it is not saved. */
+export function readHealthValues(values: HealthValues, reader: Reader<HealthValues>): Patch<'healthEvent'> {
+  const course = values.type === 'medication' ? values.course : 'once';
+  if (course === 'ongoing' && hasWithdrawal(values)) reader.refuse('course', { code: 'needsLastDose' });
+  return {
+    ...values,
+    title: reader.required('title'),
+    date: reader.date('date'),
+    nextDue: reader.optionalDate('nextDue'),
+    endDate: course === 'until' ? reader.date('endDate') : null,
+    ongoing: course === 'ongoing',
+    timesPerDay: course === 'once' ? null : reader.optionalNumber('timesPerDay'),
+    remindDoses: course !== 'once' && values.remindDoses,
+    withdrawalMeatDays: reader.optionalNumber('withdrawalMeatDays'),
+    withdrawalMilkDays: reader.optionalNumber('withdrawalMilkDays'),
+    withdrawalEggDays: reader.optionalNumber('withdrawalEggDays'),
+  };
+}

@@ -1,0 +1,81 @@
+import { and, desc, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+
+import type { Db } from '@/db/database';
+import { containing, live, type Page } from '@/db/sql';
+import { groups } from '@/db/tables/groups';
+import { healthEvents } from '@/db/tables/health';
+import { healthLinks } from '@/db/tables/links';
+import type { IsoDate } from '@/domain/dates';
+import { matchKey } from '@/domain/text';
+import type { HealthType } from '@/domain/vocabulary';
+import { withdrawalsOn } from '@/domain/withdrawal';
+
+// A group entry's member list can be long, and a history never shows it.
+const {
+  memberIds: _members,
+  searchText: _search,
+  extra: _extra,
+  ...shownColumns
+} = getTableColumns(healthEvents);
+
+/** The events of animals, their groups' included. A deleted group keeps its name here. */
+const linkedEvents = (db: Db) =>
+  db
+    .select({ ...shownColumns, groupName: groups.name })
+    .from(healthLinks)
+    .innerJoin(healthEvents, eq(healthEvents.id, healthLinks.entryId))
+    .leftJoin(groups, eq(groups.id, healthEvents.groupId));
+
+export interface HealthFilter {
+  animalId: string;
+  type?: HealthType | null;
+  search?: string;
+}
+
+/** An animal's history, newest first. */
+export const listHealthEvents = (db: Db, { animalId, type, search }: HealthFilter, { limit, offset }: Page) =>
+  linkedEvents(db)
+    .where(
+      and(
+        eq(healthLinks.animalId, animalId),
+        type ? eq(healthLinks.topic, type) : undefined,
+        containing(healthEvents.searchText, search),
+      ),
+    )
+    .orderBy(desc(healthLinks.date), desc(healthLinks.createdAt))
+    .limit(limit)
+    .offset(offset);
+
+export type HealthEntry = Awaited<ReturnType<typeof listHealthEvents>>[number];
+
+/** What anyone who treats, milks or sells the animal on that day must know. */
+export async function careOn(db: Db, animalId: string, day: IsoDate) {
+  const events = await linkedEvents(db).where(
+    and(eq(healthLinks.animalId, animalId), gte(healthLinks.relevantUntil, day)),
+  );
+  return {
+    allergies: events.filter(({ type }) => type === 'allergy'),
+    medication: events.filter(
+      ({ type, date, endDate, ongoing }) =>
+        type === 'medication' && date <= day && (ongoing || (endDate ?? date) >= day),
+    ),
+    withdrawals: withdrawalsOn(day, events),
+  };
+}
+
+const SUGGESTIONS = 6;
+
+/** Titles used before that begin with what was typed. Steps from title to title in the index, however often each was used. */
+export async function usedTitles(db: Db, type: HealthType, typed: string): Promise<string[]> {
+  const prefix = matchKey(typed);
+  const ofType = sql`from ${healthEvents} where ${live(healthEvents)} and type = ${type}`;
+  const rows = await db.values<[string]>(sql`
+    with recursive used(key) as (
+      select (select min(titleKey) ${ofType} and titleKey >= ${prefix})
+      union all
+      select (select min(titleKey) ${ofType} and titleKey > used.key) from used where key is not null limit 100)
+    select (select title ${ofType} and titleKey = used.key order by createdAt desc limit 1)
+    from used where substr(key, 1, length(${prefix})) = ${prefix}
+    order by (select max(createdAt) ${ofType} and titleKey = used.key) desc limit ${SUGGESTIONS}`);
+  return rows.map(([title]) => title).filter((title) => title !== typed.trim());
+}

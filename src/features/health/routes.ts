@@ -1,0 +1,6 @@
+import { pageRoute, type Subject } from '@/hooks/routing';
+
+export const healthRoutes = {
+  HealthLog: pageRoute<{ animalId: string }>('animals/:animalId/health'),
+  HealthForm: pageRoute<Subject & { eventId?: string }>('health-event'),
+};

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Blank, NoMatches } from '@/components/common/States';
+import { Choices, optionsOf } from '@/components/form/Choices';
+import { SearchBox } from '@/components/form/Input';
+import { Page } from '@/components/layout/Page';
+import { PagedList, Toolbar } from '@/components/layout/PagedList';
+import { HEALTH_TYPES, type HealthType } from '@/domain/vocabulary';
+import { SubjectTitle } from '@/features/animals/components/SubjectTitle';
+import { usePagedQuery } from '@/hooks/queries';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
+import { useText } from '@/i18n/locale';
+
+import { HealthRow } from '../components/HealthRow';
+import { listHealthEvents } from '../queries';
+
+export function HealthLogScreen({ animalId }: ScreenProps<'HealthLog'>) {
+  const t = useText();
+  const navigation = useAppNavigation();
+  const [type, setType] = useState<HealthType | null>(null);
+  const [search, setSearch] = useState('');
+  const filter = { animalId, type, search };
+  const list = usePagedQuery(['health', filter], (db, page) => listHealthEvents(db, filter, page));
+  return (
+    <Page
+      title={<SubjectTitle animalId={animalId} section={t('health.title')} />}
+      footer={
+        <Button
+          icon="add"
+          label={t('health.add')}
+          onPress={() => navigation.navigate('HealthForm', { animalId })}
+        />
+      }
+    >
+      <Toolbar>
+        <SearchBox label={t('health.search')} value={search} onChange={setSearch} />
+        <Choices
+          look="strip"
+          label={t('health.type')}
+          options={optionsOf([null, ...HEALTH_TYPES], (value) =>
+            t(value ? `healthType.${value}` : 'common.all'),
+          )}
+          value={type}
+          onChange={setType}
+        />
+      </Toolbar>
+      <PagedList
+        query={list}
+        empty={
+          type || search ? (
+            <NoMatches />
+          ) : (
+            <Blank icon="medkit-outline" title={t('health.emptyTitle')} hint={t('health.emptyHint')} />
+          )
+        }
+        renderRow={(event) => (
+          <HealthRow
+            event={event}
+            onPress={() => navigation.navigate('HealthForm', { animalId, eventId: event.id })}
+          />
+        )}
+      />
+    </Page>
+  );
+}

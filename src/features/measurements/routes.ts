@@ -1,0 +1,13 @@
+import type { MeasurementKind } from '@/domain/vocabulary';
+import { pageRoute, sheetRoute } from '@/hooks/routing';
+
+export const measurementRoutes = {
+  Measurements: pageRoute<{ animalId: string }>('animals/:animalId/measurements'),
+  /** A weight unless `kind` is given. `series` names the custom series to add to. */
+  MeasurementEntry: sheetRoute<{
+    animalId: string;
+    kind?: MeasurementKind;
+    series?: string;
+    entryId?: string;
+  }>('animals/:animalId/measurements/entry'),
+};

@@ -1,0 +1,5 @@
+import type { ScreensOf } from '@/hooks/routing';
+
+import type { passportRoutes } from '../routes';
+
+export const passportScreens: ScreensOf<typeof passportRoutes> = {};

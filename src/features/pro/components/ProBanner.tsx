@@ -1,0 +1,3 @@
+export function ProBanner() {
+  return null;
+}

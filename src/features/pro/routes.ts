@@ -1,0 +1,3 @@
+import { pageRoute } from '@/hooks/routing';
+
+export const proRoutes = { Paywall: pageRoute('pro') };

@@ -1,0 +1,3 @@
+export function SampleFarmOffer() {
+  return null;
+}

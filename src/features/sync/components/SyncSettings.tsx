@@ -1,0 +1,3 @@
+export function SyncSettings() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreensOf } from '@/hooks/routing';
+
+import type { syncRoutes } from '../routes';
+
+export const syncScreens: ScreensOf<typeof syncRoutes> = {};

@@ -1,0 +1,91 @@
+import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { Blank } from '@/components/common/States';
+import { Heading } from '@/components/common/Txt';
+import { AwaitPage, Page } from '@/components/layout/Page';
+import { PagedList } from '@/components/layout/PagedList';
+import type { Row } from '@/db/tables';
+import { temperatureFlag } from '@/domain/bodyTemperature';
+import { joinParts } from '@/domain/text';
+import { HealthBadge } from '@/features/animals/components/StatusBadges';
+import { SubjectTitle } from '@/features/animals/components/SubjectTitle';
+import { type Animal, useAnimal } from '@/features/animals/queries';
+import { usePagedQuery } from '@/hooks/queries';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
+import { useFormat, useText } from '@/i18n/locale';
+
+import { TemperatureChart } from '../components/TemperatureChart';
+import { listVitals } from '../queries';
+
+export function VitalsScreen({ animalId }: ScreenProps<'Vitals'>) {
+  const t = useText();
+  const navigation = useAppNavigation();
+  const list = usePagedQuery(['vitals', animalId], (db, page) => listVitals(db, animalId, page));
+  const open = (readingId?: string) => navigation.navigate('VitalsEntry', { animalId, readingId });
+  return (
+    <AwaitPage query={useAnimal(animalId)} title={t('vitals.title')}>
+      {(animal) => (
+        <Page
+          title={<SubjectTitle animalId={animalId} section={t('vitals.title')} />}
+          footer={<Button icon="add" label={t('vitals.add')} onPress={() => open()} />}
+        >
+          <PagedList
+            query={list}
+            header={
+              !!list.data?.length && (
+                <>
+                  <TemperatureChart animal={animal} />
+                  <Heading>{t('common.history')}</Heading>
+                </>
+              )
+            }
+            empty={
+              <Blank icon="thermometer-outline" title={t('vitals.emptyTitle')} hint={t('vitals.emptyHint')} />
+            }
+            renderRow={(reading) => (
+              <ReadingRow animal={animal} reading={reading} onPress={() => open(reading.id)} />
+            )}
+          />
+        </Page>
+      )}
+    </AwaitPage>
+  );
+}
+
+function ReadingRow({
+  animal,
+  reading,
+  onPress,
+}: {
+  animal: Animal;
+  reading: Row<'vitalReading'>;
+  onPress(): void;
+}) {
+  const { t, dateTime, temperature } = useFormat();
+  const { temperatureC, digestion, notes } = reading;
+  const flag = temperatureFlag(animal, temperatureC);
+  return (
+    <ListRow
+      title={dateTime(reading.date)}
+      caption={joinParts(
+        digestion && `${t('vitals.digestion')}: ${t(`digestion.${digestion}`)}`,
+        notes?.slice(0, 200),
+      )}
+      value={temperatureC === null ? null : temperature(temperatureC)}
+      badges={
+        <>
+          <HealthBadge status={reading.status} />
+          {flag && (
+            <Badge
+              tone="warning"
+              icon={flag === 'high' ? 'arrow-up' : 'arrow-down'}
+              label={t(`vitals.${flag}`)}
+            />
+          )}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

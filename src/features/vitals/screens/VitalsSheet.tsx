@@ -1,0 +1,110 @@
+import { useState } from 'react';
+
+import { optionsOf } from '@/components/form/Choices';
+import { FieldRow } from '@/components/form/FieldFrame';
+import { ChoiceField, DateField, NumberField, TextField } from '@/components/form/Fields';
+import { FormSheet, MoreFields } from '@/components/form/FormShells';
+import { AwaitSheet } from '@/components/modal/Sheet';
+import type { Db } from '@/db/database';
+import { findRecord } from '@/db/find';
+import { temperatureFlag } from '@/domain/bodyTemperature';
+import { dateOf, toWallTime } from '@/domain/dates';
+import { parseDecimal } from '@/domain/numbers';
+import { joinParts } from '@/domain/text';
+import { toCelsius } from '@/domain/units';
+import { DIGESTIONS, HEALTH_STATUSES } from '@/domain/vocabulary';
+import { deleteWithUndo } from '@/hooks/actions';
+import { useEntryForm } from '@/hooks/form/useEntryForm';
+import { useSnapshot } from '@/hooks/queries';
+import type { ScreenProps } from '@/hooks/routing';
+import { useFormat, useText } from '@/i18n/locale';
+
+import { normalRangeText } from '../describe';
+
+type Params = ScreenProps<'VitalsEntry'>;
+
+async function load(db: Db, { animalId, readingId }: Params) {
+  const animal = await findRecord(db, 'animal', animalId);
+  const reading = await findRecord(db, 'vitalReading', readingId);
+  return animal && (reading || !readingId) ? { animal, reading } : null;
+}
+
+export function VitalsSheet(params: Params) {
+  const t = useText();
+  return (
+    <AwaitSheet
+      query={useSnapshot(['vitalsEntry', params], (db) => load(db, params))}
+      title={t('vitals.title')}
+    >
+      {(data) => <Editor {...data} />}
+    </AwaitSheet>
+  );
+}
+
+function Editor({ animal, reading }: NonNullable<Awaited<ReturnType<typeof load>>>) {
+  const format = useFormat();
+  const { t } = format;
+  const [when] = useState(() => reading?.date ?? toWallTime(Date.now()));
+  const form = useEntryForm({
+    draftKey: `vitals:${reading?.id ?? animal.id}`,
+    initial: {
+      temperature: format.input(reading?.temperature),
+      temperatureUnit: reading?.temperature == null ? format.temperatureUnit : reading.temperatureUnit,
+      digestion: reading?.digestion ?? null,
+      status: reading?.status ?? animal.healthStatus,
+      date: dateOf(when),
+      time: when.slice(11),
+      notes: reading?.notes ?? '',
+    },
+    read: (values, reader) => ({
+      ...values,
+      temperature: reader.optionalNumber('temperature'),
+      date: reader.wallTime('date', 'time'),
+    }),
+    save: (writer, fields) =>
+      writer.save('vitalReading', { ...fields, id: reading?.id, animalId: animal.id }),
+  });
+  const { temperature, temperatureUnit, notes } = form.values;
+  const typed = parseDecimal(temperature, format.language);
+  const flag =
+    typeof typed === 'number' && typed >= 20 && temperatureFlag(animal, toCelsius(typed, temperatureUnit));
+  const normal = normalRangeText(animal, format);
+
+  return (
+    <FormSheet
+      form={form}
+      title={joinParts(t('vitals.title'), animal.name)}
+      onDelete={reading ? () => deleteWithUndo('vitalReading', reading.id) : undefined}
+    >
+      <NumberField
+        form={form}
+        name="temperature"
+        label={t('vitals.temperature')}
+        trailing={t(`units.${temperatureUnit}`)}
+        autoFocus={!reading}
+        hint={normal}
+        warning={flag ? joinParts(t(`vitals.${flag}`), normal) : null}
+      />
+      <ChoiceField
+        form={form}
+        name="status"
+        label={t('vitals.status')}
+        options={optionsOf(HEALTH_STATUSES, (status) => t(`status.${status}`))}
+      />
+      <ChoiceField
+        form={form}
+        name="digestion"
+        isOptional
+        label={t('vitals.digestion')}
+        options={optionsOf(DIGESTIONS, (value) => t(`digestion.${value}`))}
+      />
+      <FieldRow>
+        <DateField form={form} name="date" label={t('common.date')} />
+        <DateField form={form} name="time" mode="time" label={t('common.time')} />
+      </FieldRow>
+      <MoreFields label={t('common.addNote')} isInUse={notes !== ''}>
+        <TextField form={form} name="notes" label={t('common.notes')} multiline />
+      </MoreFields>
+    </FormSheet>
+  );
+}

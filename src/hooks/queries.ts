@@ -1,0 +1,71 @@
+import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useContext, useMemo } from 'react';
+
+import { appDatabase } from '@/db/appDatabase';
+import type { Db } from '@/db/database';
+import { findRecord } from '@/db/find';
+import type { Page } from '@/db/sql';
+import type { Kind } from '@/domain/records';
+
+import { ScreenVisible } from './routing';
+
+export const queryClient = new QueryClient({
+  // The database is local: it needs no network, and only a write makes a result stale.
+  defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
+});
+
+const LIVE = 'live';
+
+/** Reads again what is on screen now, and the rest when it next shows. Runs after every commit. */
+export async function refreshQueries(): Promise<void> {
+  // A first read that is under way would not be restarted, and might have missed the write.
+  await queryClient.cancelQueries({ queryKey: [LIVE] });
+  await queryClient.invalidateQueries({ queryKey: [LIVE] });
+}
+
+/** What `Loaded` and `ListPage` need to know of a query. */
+export interface QueryState<T> {
+  data: T | undefined;
+  isError: boolean;
+  refetch(): unknown;
+}
+
+/** A read that follows every change. The key holds all that `read` depends on. */
+export function useLiveQuery<T>(key: unknown[], read: (db: Db) => Promise<T>, { keepPrevious = false } = {}) {
+  return useQuery<T>({
+    queryKey: [LIVE, ...key],
+    queryFn: () => read(appDatabase().db),
+    enabled: useContext(ScreenVisible),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** A fresh read that then stays as it is, for a form's first values. */
+export function useSnapshot<T>(key: unknown[], read: (db: Db) => Promise<T>) {
+  return useQuery<T>({ queryKey: ['snapshot', ...key], queryFn: () => read(appDatabase().db) });
+}
+
+/** Null when the record is missing or deleted. */
+export const useRecord = <K extends Kind>(kind: K, id: string | null | undefined) =>
+  useLiveQuery(['record', kind, id], (db) => findRecord(db, kind, id));
+
+const PAGE_SIZE = 30;
+
+export interface PagedQuery<T> extends QueryState<T[]> {
+  loadMore?(): void;
+}
+
+/** A live list that is read from SQL a page at a time. */
+export function usePagedQuery<T>(key: unknown[], read: (db: Db, page: Page) => Promise<T[]>): PagedQuery<T> {
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [LIVE, 'pages', ...key],
+    queryFn: ({ pageParam }) => read(appDatabase().db, { limit: PAGE_SIZE, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (last, _all, offset) => (last.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined),
+    enabled: useContext(ScreenVisible),
+    placeholderData: keepPreviousData,
+  });
+  const rows = useMemo(() => data?.pages.flat(), [data]);
+  const loadMore = () => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
+  return { data: rows, isError, refetch, loadMore };
+}

@@ -1,0 +1,3 @@
+import type { Phrases } from '../phrases';
+
+export const passport = {} satisfies Phrases;

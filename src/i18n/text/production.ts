@@ -1,0 +1,3 @@
+import type { Phrases } from '../phrases';
+
+export const production = {} satisfies Phrases;

@@ -1,0 +1,21 @@
+import type { Phrases } from '../phrases';
+
+export const vitals = {
+  title: ['Vitals', 'Vitalwerte'],
+  add: ['Add vitals', 'Vitalwerte eintragen'],
+  edit: ['Edit vitals', 'Vitalwerte bearbeiten'],
+  emptyTitle: ['No vitals yet', 'Noch keine Vitalwerte'],
+  emptyHint: [
+    'Note temperature, digestion and how the animal is doing.',
+    'Notiere Temperatur, Verdauung und Befinden.',
+  ],
+  temperature: ['Temperature', 'Temperatur'],
+  digestion: ['Digestion', 'Verdauung'],
+  status: ['Status', 'Befinden'],
+  normalRange: [
+    'Normal for adults: {{low}} to {{high}}',
+    'Normal bei ausgewachsenen Tieren: {{low}} bis {{high}}',
+  ],
+  high: ['Above normal', 'Über dem Normalbereich'],
+  low: ['Below normal', 'Unter dem Normalbereich'],
+} satisfies Phrases;

@@ -1,0 +1,58 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { type ReactNode, useContext } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+
+import { inertWhen } from '@/components/common/browserProps';
+import { Failed } from '@/components/common/States';
+import { Page } from '@/components/layout/Page';
+import { Dialog } from '@/components/modal/Dialog';
+import { Toast } from '@/components/modal/Toast';
+import { ScreenVisible, useAppNavigation } from '@/hooks/routing';
+import { useText } from '@/i18n/locale';
+
+import { isSheet } from './routes';
+
+interface Props {
+  route: { key: string; name: string };
+  children: ReactNode;
+}
+
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const t = useText();
+  const isTab = useAppNavigation().getState().type !== 'stack';
+  return (
+    <Page title={t('common.failure.title')} isTab={isTab}>
+      <Failed onRetry={() => resetErrorBoundary()} />
+    </Page>
+  );
+}
+
+/** Keeps a crash inside its screen, and pauses the screen's queries while it is covered. */
+export function ScreenFrame({ route, children }: Props) {
+  const isShown = useNavigationState(({ type, routes, index }) => {
+    const place = routes.findIndex(({ key }) => key === route.key);
+    return type === 'tab' ? place === index : routes.slice(place + 1).every(({ name }) => isSheet(name));
+  });
+  const isParentShown = useContext(ScreenVisible);
+  const isFocused = useIsFocused();
+  return (
+    <View style={{ flex: 1 }} {...inertWhen(!isFocused)}>
+      <ScreenVisible value={isShown && isParentShown}>
+        <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+      </ScreenVisible>
+    </View>
+  );
+}
+
+/** iOS presents a dialog only from the topmost screen, so the focused one hosts dialogs and toasts. */
+export function StackFrame({ route, children }: Props) {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      <ScreenFrame route={route}>{children}</ScreenFrame>
+      {isFocused && <Toast atTop={isSheet(route.name)} />}
+      {isFocused && <Dialog />}
+    </>
+  );
+}

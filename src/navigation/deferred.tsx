@@ -1,0 +1,50 @@
+import { animalScreens } from '@/features/animals/screens';
+import { breedingScreens } from '@/features/breeding/screens';
+import { environmentScreens } from '@/features/environment/screens';
+import { feedingScreens } from '@/features/feeding/screens';
+import { groupScreens } from '@/features/groups/screens';
+import { OperationsScreen } from '@/features/groups/screens/OperationsScreen';
+import { healthScreens } from '@/features/health/screens';
+import { measurementScreens } from '@/features/measurements/screens';
+import { passportScreens } from '@/features/passport/screens';
+import { photoScreens } from '@/features/photos/screens';
+import { proScreens } from '@/features/pro/screens';
+import { useEntitlementRefresh } from '@/features/pro/useEntitlementRefresh';
+import { productionScreens } from '@/features/production/screens';
+import { scheduleScreens } from '@/features/schedule/screens';
+import { ScheduleScreen } from '@/features/schedule/screens/ScheduleScreen';
+import { useReminders } from '@/features/schedule/useReminders';
+import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { syncScreens } from '@/features/sync/screens';
+import { useAutoSync } from '@/features/sync/useAutoSync';
+import { transferScreens } from '@/features/transfer/screens';
+import { vitalScreens } from '@/features/vitals/screens';
+
+/** Every screen but the Animals list. This file and all that only it imports load after that list shows. */
+export const SCREENS = {
+  Schedule: () => ScheduleScreen,
+  Operations: () => OperationsScreen,
+  Settings: () => SettingsScreen,
+  ...animalScreens,
+  ...breedingScreens,
+  ...environmentScreens,
+  ...feedingScreens,
+  ...groupScreens,
+  ...healthScreens,
+  ...measurementScreens,
+  ...passportScreens,
+  ...photoScreens,
+  ...proScreens,
+  ...productionScreens,
+  ...scheduleScreens,
+  ...syncScreens,
+  ...transferScreens,
+  ...vitalScreens,
+};
+
+export function BackgroundJobs() {
+  useEntitlementRefresh();
+  useReminders();
+  useAutoSync();
+  return null;
+}

@@ -1,0 +1,64 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+
+import { animalRoutes } from '@/features/animals/routes';
+import { breedingRoutes } from '@/features/breeding/routes';
+import { environmentRoutes } from '@/features/environment/routes';
+import { feedingRoutes } from '@/features/feeding/routes';
+import { groupRoutes } from '@/features/groups/routes';
+import { healthRoutes } from '@/features/health/routes';
+import { measurementRoutes } from '@/features/measurements/routes';
+import { passportRoutes } from '@/features/passport/routes';
+import { photoRoutes } from '@/features/photos/routes';
+import { proRoutes } from '@/features/pro/routes';
+import { productionRoutes } from '@/features/production/routes';
+import { scheduleRoutes } from '@/features/schedule/routes';
+import { syncRoutes } from '@/features/sync/routes';
+import { transferRoutes } from '@/features/transfer/routes';
+import { vitalRoutes } from '@/features/vitals/routes';
+import type { AppRoutes, ParamsOf, RouteSpec } from '@/hooks/routing';
+
+export const ROUTES = {
+  ...animalRoutes,
+  ...breedingRoutes,
+  ...environmentRoutes,
+  ...feedingRoutes,
+  ...groupRoutes,
+  ...healthRoutes,
+  ...measurementRoutes,
+  ...passportRoutes,
+  ...photoRoutes,
+  ...proRoutes,
+  ...productionRoutes,
+  ...scheduleRoutes,
+  ...syncRoutes,
+  ...transferRoutes,
+  ...vitalRoutes,
+};
+
+export type TabName = 'Animals' | 'Schedule' | 'Operations' | 'Settings';
+export type TabRoutes = Record<TabName, undefined>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ParamsOf<typeof ROUTES> {
+      Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    }
+  }
+}
+
+export const isSheet = (name: string): boolean =>
+  (ROUTES as Record<string, RouteSpec>)[name]?.isSheet ?? false;
+
+/** The browser's addresses, so that its back button and reload keep the user's place. */
+export const LINKING: LinkingOptions<AppRoutes> = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Animals: '', Schedule: 'schedule', Operations: 'operations', Settings: 'settings' },
+      },
+      ...Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+    },
+  },
+};

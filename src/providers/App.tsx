@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { queryClient } from '@/hooks/queries';
+import { RootNavigator } from '@/navigation/RootNavigator';
+
+import { StartFailure } from './StartFailure';
+import { startApp } from './startApp';
+
+export function App() {
+  const [state, setState] = useState<'starting' | 'ready' | { error: unknown }>('starting');
+
+  useEffect(() => {
+    const started = startApp();
+    started.then(
+      () => setState('ready'),
+      (error: unknown) => setState({ error }),
+    );
+    return () => void started.then((stop) => stop()).catch(() => undefined);
+  }, []);
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="dark" />
+      <QueryClientProvider client={queryClient}>
+        {state === 'ready' && <RootNavigator />}
+        {typeof state === 'object' && <StartFailure error={state.error} />}
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,23 @@
+import { reloadAppAsync } from 'expo';
+import { View } from 'react-native';
+
+import { Blank } from '@/components/common/States';
+import { OpenElsewhere } from '@/db/appDatabase';
+import { NewerDatabase } from '@/db/migrate';
+import { useFormat } from '@/i18n/locale';
+
+export function StartFailure({ error }: { error: unknown }) {
+  const { t } = useFormat();
+  const cause =
+    error instanceof OpenElsewhere ? 'otherTab' : error instanceof NewerDatabase ? 'newer' : 'start';
+  return (
+    <View role="main" style={{ flex: 1, justifyContent: 'center' }}>
+      <Blank
+        icon="alert-circle-outline"
+        title={t(`common.failure.${cause}`)}
+        hint={t(`common.failure.${cause}Hint`)}
+        action={{ label: t('common.reload'), onPress: () => reloadAppAsync() }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { AppState } from 'react-native';
+
+import { loadFonts } from '@/constants/fonts';
+import { openAppDatabase } from '@/db/appDatabase';
+import { storedPreferences } from '@/features/settings/preferences';
+import { refreshQueries } from '@/hooks/queries';
+import { tickClock } from '@/hooks/useToday';
+import { applyPreferences } from '@/i18n/locale';
+
+/** Does all that the first screen needs. Resolves with the way to stop what it started. */
+export async function startApp(): Promise<() => void> {
+  loadFonts();
+  const database = await openAppDatabase();
+  applyPreferences(await storedPreferences.get(database.db));
+  tickClock();
+
+  const stopRefreshing = database.onCommit(() => void refreshQueries());
+  const clock = setInterval(tickClock, 20_000);
+  const returns = AppState.addEventListener('change', tickClock);
+  return () => {
+    stopRefreshing();
+    clearInterval(clock);
+    returns.remove();
+  };
+}

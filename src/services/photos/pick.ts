@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { photoFiles } from './files';
+
+/** Enough to read a passport page. */
+const LONGEST_SIDE = 1600;
+
+export type PhotoSource = 'camera' | 'library';
+export type Picked = { fileName: string } | 'cancelled' | 'denied' | 'unreadable';
+
+/** Re-encoding turns HEIC into JPEG and leaves the original's metadata behind. */
+async function asSmallJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LONGEST_SIDE) {
+    context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+  }
+  const image = await context.renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+}
+
+/** Lets the user take or choose a picture, and stores it. The system's library picker needs no permission. */
+export async function pickPhoto(source: PhotoSource): Promise<Picked> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
+  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const asset = (await launch({ mediaTypes: ['images'] })).assets?.[0];
+  if (!asset) return 'cancelled';
+  const jpeg = await asSmallJpeg(asset).catch(() => null);
+  if (!jpeg) return 'unreadable';
+  const fileName = `${randomUUID()}.jpg`;
+  await photoFiles.adopt(fileName, jpeg);
+  return { fileName };
+}
