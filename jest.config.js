@@ -21,6 +21,7 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  transform: { '\\.svg$': 'jest-expo/src/preset/assetFileTransformer.js' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [

@@ -19,7 +19,6 @@ export const animals = {
   departed: ['Have left', 'Abgegangen'],
   weigh: ['Weigh {{name}}', '{{name}} wiegen'],
   switchAnimal: ['Switch animal', 'Tier wechseln'],
-  switchFrom: ['{{name}}, switch animal', '{{name}}, Tier wechseln'],
   basics: ['Basics', 'Stammdaten'],
   identifiers: ['Identifiers', 'Kennzeichnung'],
   keeping: ['Keeping', 'Haltung'],

@@ -8,8 +8,8 @@ export const settings = {
   systems: { metric: ['Metric', 'Metrisch'], imperial: ['Imperial', 'Imperial'] },
   about: ['About', 'Über die App'],
   privacy: [
-    'No account, no tracking. Your records stay on your devices and in your own iCloud.',
-    'Kein Konto, kein Tracking. Deine Daten bleiben auf deinen Geräten und in deiner eigenen iCloud.',
+    'No account, no tracking. Your records stay on your device.',
+    'Kein Konto, kein Tracking. Deine Daten bleiben auf deinem Gerät.',
   ],
   credits: [
     'Animal pictures: Fluent Emoji, © Microsoft (MIT). Icons: Ionicons (MIT). Type: Noto Sans (OFL).',

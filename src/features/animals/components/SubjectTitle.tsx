@@ -41,7 +41,7 @@ export function SubjectTitle({ animalId, groupId, section }: Subject & { section
   return (
     <>
       <Tap
-        aria-label={t('animals.switchFrom', { name: animal.name })}
+        accessibilityHint={t('animals.switchAnimal')}
         onPress={() => setSwitching(true)}
         style={styles.title}
       >

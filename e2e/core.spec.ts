@@ -1,0 +1,75 @@
+import { expect } from '@playwright/test';
+
+import { button, field, inspect, radio, test, text } from './support';
+
+test('an owner keeps one animal’s records, and they survive a reload', async ({ page }) => {
+  await page.goto('/');
+  await expect(button(page, 'Add your first animal')).toBeVisible();
+  await inspect(page, '01-empty');
+  await button(page, 'Add your first animal').click();
+  await field(page, 'Name').fill('Berta');
+  await radio(page, 'Ungulate').click();
+  await radio(page, 'Cattle').click();
+  await inspect(page, '02-form');
+  await button(page, 'Save').click();
+
+  for (const [date, weight] of [
+    ['2026-04-01', '10'],
+    ['2026-04-15', '12,0'],
+    ['2026-05-20', '14'],
+  ] as const) {
+    await button(page, 'Add weight').click();
+    await expect(field(page, 'Weight')).toBeFocused();
+    await field(page, 'Weight').fill(weight);
+    await field(page, 'Date').fill(date);
+    if (weight === '14') await inspect(page, '03-weight');
+    await button(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await button(page, 'Add vitals').click();
+  await field(page, 'Temperature').fill('50');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter a temperature from 20 to 45 °C')).toBeVisible();
+  await inspect(page, '04-vitals');
+  await field(page, 'Temperature').fill('38,6');
+  await button(page, 'Save').click();
+
+  await button(page, 'Add health event').click();
+  await field(page, 'Title').fill('Bluetongue');
+  await field(page, 'Meat (days)').fill('6');
+  await inspect(page, '05-health-form');
+  await button(page, 'Save').click();
+  await expect(text(page, /Meat through/)).toBeVisible();
+
+  await page.reload();
+  await expect(text(page, /38.6 °C/)).toBeVisible();
+  await inspect(page, '06-detail');
+  await button(page, /^Measurements/).click();
+  await expect(page.getByRole('img', { name: /Weight: 3 points, from 10 kg .* to 14 kg/ })).toBeVisible();
+  await inspect(page, '07-measurements');
+  await page.goBack();
+  await button(page, /^Health/).click();
+  await expect(button(page, /^Bluetongue/)).toBeVisible();
+  await inspect(page, '08-health');
+
+  await page.goto('/settings');
+  await radio(page, 'Deutsch').click();
+  await expect(page.getByRole('tab', { name: 'Einstellungen' })).toBeVisible();
+  await inspect(page, '09-settings');
+  await page.getByRole('tab', { name: 'Tiere' }).click();
+  await expect(button(page, /^Berta.*Rind · 14 kg/)).toBeVisible();
+  await inspect(page, '10-list');
+
+  await button(page, 'Tier anlegen').click();
+  await field(page, 'Name').fill('Luna');
+  await radio(page, 'Katze').click();
+  await button(page, 'Speichern').click();
+  await expect(button(page, /^Pro freischalten/)).toBeVisible();
+  await inspect(page, '11-paywall');
+  await button(page, 'Zurück').click();
+  await expect(field(page, 'Name')).toHaveValue('Luna');
+  await button(page, 'Speichern').click();
+  await button(page, /^Pro freischalten/).click();
+  await expect(page.getByRole('heading', { name: 'Luna' })).toBeVisible();
+});
