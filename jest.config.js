@@ -12,6 +12,7 @@ const untranspiled = [
   'internmap',
   'standard-navigation',
   'react-error-boundary',
+  'fluentui-emoji',
 ];
 
 module.exports = {

@@ -1,4 +1,4 @@
-import { ageOn, type IsoDate, toLocalDate, type WallTime } from '@/domain/dates';
+import { ageOn, type IsoDate, type WallTime } from '@/domain/dates';
 import { decimalText, type Language } from '@/domain/numbers';
 import { type Classified, codedSubSpecies } from '@/domain/species';
 import {

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { pressedBySpace } from './browserProps';
@@ -14,23 +14,26 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'ch
 
 const DOUBLE_TAP_MS = 600;
 
-export function Tap({ onPress, once, role = 'button', style, ...props }: TapProps) {
-  const guard = useRef({ isBusy: false, quietUntil: 0 });
-
-  function press() {
-    const state = guard.current;
-    if (state.isBusy || Date.now() < state.quietUntil) return;
-    if (once) state.quietUntil = Date.now() + DOUBLE_TAP_MS;
+function createGuard() {
+  let isBusy = false;
+  let quietUntil = 0;
+  return (onPress: () => unknown, once?: boolean) => {
+    if (isBusy || Date.now() < quietUntil) return;
+    if (once) quietUntil = Date.now() + DOUBLE_TAP_MS;
     const result = onPress();
     if (!(result instanceof Promise)) return;
-    state.isBusy = true;
-    void result.finally(() => (state.isBusy = false));
-  }
+    isBusy = true;
+    void result.finally(() => (isBusy = false));
+  };
+}
+
+export function Tap({ onPress, once, role = 'button', style, ...props }: TapProps) {
+  const [guarded] = useState(createGuard);
+  const press = () => guarded(onPress, once);
 
   return (
     <Pressable
       {...props}
-      // eslint-disable-next-line react-hooks/refs -- `press` runs on a key press, not while rendering.
       {...(role === 'button' ? null : pressedBySpace(press))}
       role={role}
       onPress={press}
