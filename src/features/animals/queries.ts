@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 import { findRecord } from '@/db/find';
@@ -19,6 +19,7 @@ export interface AnimalFilter {
   presence?: 'present' | 'departed' | 'any';
   notSex?: Sex;
   notId?: string;
+  notGroupId?: string;
 }
 
 const PRESENCE = { present: isNull(animals.leftOn), departed: isNotNull(animals.leftOn), any: undefined };
@@ -32,6 +33,7 @@ export const matchingAnimals = (filter: AnimalFilter): SQL =>
     filter.groupId ? eq(animals.groupId, filter.groupId) : undefined,
     filter.notSex ? ne(animals.sex, filter.notSex) : undefined,
     filter.notId ? ne(animals.id, filter.notId) : undefined,
+    filter.notGroupId ? sql`${animals.groupId} is not ${filter.notGroupId}` : undefined,
     containing(animals.searchText, filter.search),
   )!;
 

@@ -1,1 +1,13 @@
-export const groupRoutes = {};
+import { pageRoute, sheetRoute } from '@/hooks/routing';
+
+type OfGroup = { groupId: string };
+
+export const groupRoutes = {
+  Operation: pageRoute<{ operationId: string }>('operations/:operationId'),
+  OperationForm: sheetRoute<{ operationId?: string }>('operation-form'),
+  GroupForm: pageRoute<{ groupId?: string; operationId?: string }>('group-form'),
+  GroupDetail: pageRoute<OfGroup>('groups/:groupId'),
+  GroupMembers: pageRoute<OfGroup>('groups/:groupId/members'),
+  GroupPick: pageRoute<OfGroup>('groups/:groupId/pick'),
+  GroupTagRange: sheetRoute<OfGroup>('groups/:groupId/tag-range'),
+};

@@ -1,3 +1,55 @@
 import type { Phrases } from '../phrases';
 
-export const groups = {} satisfies Phrases;
+export const groups = {
+  title: ['Groups', 'Gruppen'],
+  add: ['Add group', 'Gruppe anlegen'],
+  edit: ['Edit group', 'Gruppe bearbeiten'],
+  noGroups: ['Keep a herd or flock as a group.', 'Führe eine Herde als Gruppe.'],
+  deleteGroup: ['Delete group', 'Gruppe löschen'],
+  deleteHint: [
+    'Its animals stay, with their whole history.',
+    'Ihre Tiere bleiben mit ihrem ganzen Verlauf erhalten.',
+  ],
+  deletedName: ['{{name}} (deleted)', '{{name}} (gelöscht)'],
+  addOperation: ['Add operation', 'Betrieb anlegen'],
+  location: ['Location', 'Standort'],
+  deleteOperation: ['Delete operation', 'Betrieb löschen'],
+  deleteOperationHint: ['Where should its groups and animals go?', 'Wohin sollen seine Gruppen und Tiere?'],
+  moveTo: ['To {{name}}', 'Nach {{name}}'],
+  animals_one: ['{{count}} animal', '{{count}} Tier'],
+  animals_other: ['{{count}} animals', '{{count}} Tiere'],
+  added_one: ['{{count}} animal added', '{{count}} Tier hinzugefügt'],
+  added_other: ['{{count}} animals added', '{{count}} Tiere hinzugefügt'],
+  members: ['Members', 'Mitglieder'],
+  noMembers: ['No animals with their own record yet', 'Noch keine Tiere mit eigenem Eintrag'],
+  since: ['Since {{date}}', 'Seit {{date}}'],
+  memberSince: ['In the group since', 'In der Gruppe seit'],
+  fill: ['Add animals', 'Tiere hinzufügen'],
+  pick: ['Pick existing', 'Vorhandene wählen'],
+  tagRange: ['From a tag range', 'Aus Ohrmarkenserie'],
+  firstTag: ['First ear tag', 'Erste Ohrmarke'],
+  headCount: ['Number of animals', 'Anzahl der Tiere'],
+  needsDigits: ['The tag needs a number to count up from.', 'Die Ohrmarke braucht eine Zahl zum Hochzählen.'],
+  tagsTaken: [
+    'Tags of this range already in use: {{count}}',
+    'Schon vergebene Ohrmarken dieser Serie: {{count}}',
+  ],
+  tooMany: [
+    'One action covers at most {{limit}} animals. Do it in parts.',
+    'Eine Aktion umfasst höchstens {{limit}} Tiere. Teile sie auf.',
+  ],
+  movedLater: [
+    'Some of these animals joined their group after this date. Choose a later one.',
+    'Einige dieser Tiere kamen erst nach diesem Datum in ihre Gruppe. Wähle ein späteres.',
+  ],
+  selected: ['{{count}} selected', '{{count}} ausgewählt'],
+  selectNone: ['None', 'Keine'],
+  sortBy: ['Sort by', 'Sortieren nach'],
+  order: {
+    tag: ['Ear tag', 'Ohrmarke'],
+    age: ['Age', 'Alter'],
+    weight: ['Weight', 'Gewicht'],
+    status: ['Sick first', 'Kranke zuerst'],
+    withdrawal: ['Withdrawal period', 'Wartezeit'],
+  },
+} satisfies Phrases;

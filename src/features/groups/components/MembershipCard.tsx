@@ -1,5 +1,33 @@
+import { Card } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
 import type { Animal } from '@/features/animals/queries';
+import { useLiveQuery } from '@/hooks/queries';
+import { useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
 
-export function MembershipCard(_: { animal: Animal }) {
-  return null;
+import { listStays } from '../queries';
+
+/** Which groups an animal was in, and when. */
+export function MembershipCard({ animal }: { animal: Animal }) {
+  const { t, date } = useFormat();
+  const navigation = useAppNavigation();
+  const stays = useLiveQuery(['stays', animal.id], (db) => listStays(db, animal.id)).data;
+  if (!stays?.length) return null;
+  return (
+    <Card look="grey" title={t('groups.title')}>
+      {stays.map(({ id, groupId, name, from, until, isDeleted }) => {
+        const end = until ?? animal.leftOn;
+        return (
+          <ListRow
+            key={id}
+            bare
+            icon="grid-outline"
+            title={isDeleted ? t('groups.deletedName', { name }) : name}
+            caption={end ? `${date(from)} – ${date(end)}` : t('groups.since', { date: date(from) })}
+            onPress={isDeleted ? undefined : () => navigation.navigate('GroupDetail', { groupId })}
+          />
+        );
+      })}
+    </Card>
+  );
 }

@@ -1,0 +1,72 @@
+import { optionsOf } from '@/components/form/Choices';
+import { ChoiceField, DateField, NumberField, TextField } from '@/components/form/Fields';
+import { FormSheet, MoreFields } from '@/components/form/FormShells';
+import { MAX_BULK_ANIMALS } from '@/domain/records/fields';
+import { tagRange } from '@/domain/tagRange';
+import { type Sex, SEXES } from '@/domain/vocabulary';
+import { showUndo } from '@/hooks/actions';
+import { useEntryForm } from '@/hooks/form/useEntryForm';
+import { useLiveQuery } from '@/hooks/queries';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
+import { useToday } from '@/hooks/useToday';
+import { useText } from '@/i18n/locale';
+
+import { addTagRange, countTagged } from '../commands';
+
+export function TagRangeSheet({ groupId }: ScreenProps<'GroupTagRange'>) {
+  const t = useText();
+  const navigation = useAppNavigation();
+  const form = useEntryForm({
+    draftKey: `tagRange:${groupId}`,
+    initial: { firstTag: '', count: '', sex: 'unknown' as Sex, birthDate: '', date: useToday() },
+    read: ({ sex }, reader) => ({
+      groupId,
+      sex,
+      firstTag: reader.required('firstTag'),
+      count: reader.number('count'),
+      birthDate: reader.optionalDate('birthDate'),
+      date: reader.date('date'),
+    }),
+    save: addTagRange,
+    onSaved(written) {
+      navigation.goBack();
+      showUndo(t('groups.added', { count: written.value.length }), written);
+    },
+  });
+  const { firstTag, count, sex, birthDate } = form.values;
+  const head = /^\d+$/.test(count) && Number(count) <= MAX_BULK_ANIMALS ? Number(count) : 0;
+  const tags = tagRange(firstTag, head) ?? [];
+  const taken = useLiveQuery(['tagged', firstTag, head], (db) => countTagged(db, tags)).data;
+  return (
+    <FormSheet form={form} title={t('groups.tagRange')}>
+      <TextField
+        form={form}
+        name="firstTag"
+        label={t('groups.firstTag')}
+        maxLength={50}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        warning={taken ? t('groups.tagsTaken', { count: taken }) : null}
+      />
+      <NumberField
+        form={form}
+        name="count"
+        whole
+        label={t('groups.headCount')}
+        hint={tags.length > 1 ? `${tags[0]} – ${tags.at(-1)}` : null}
+      />
+      <DateField form={form} name="date" label={t('groups.memberSince')} />
+      <MoreFields isInUse={sex !== 'unknown' || birthDate !== ''}>
+        <ChoiceField
+          form={form}
+          name="sex"
+          look="segments"
+          label={t('animals.sex')}
+          options={optionsOf(SEXES, (it) => t(`sex.${it}`))}
+        />
+        <DateField form={form} name="birthDate" label={t('animals.birthDate')} isOptional />
+      </MoreFields>
+    </FormSheet>
+  );
+}
