@@ -1,4 +1,4 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Fields } from '../../domain/records';
 import { liveIndex, sparseIndex, stamped, subject } from './columns';
@@ -12,10 +12,17 @@ export const tasks = sqliteTable(
     dueAt: text().notNull(),
     repeat: text().$type<Fields<'task'>['repeat']>().notNull(),
     status: text().$type<Fields<'task'>['status']>().notNull(),
+    doneAt: text(),
     sourceEventId: text(),
+    seriesId: text(),
+    number: integer().notNull(),
+    anchorAt: text(),
+    anchorNumber: integer().notNull(),
+    until: text(),
   },
   (t) => [
     liveIndex('task_due', t.status, t.dueAt),
+    liveIndex('task_done', t.status, t.doneAt),
     sparseIndex('task_animal', t.animalId),
     sparseIndex('task_group', t.groupId),
     sparseIndex('task_source', t.sourceEventId),

@@ -1,1 +1,3 @@
-export const scheduleRoutes = {};
+import { pageRoute } from '@/hooks/routing';
+
+export const scheduleRoutes = { TaskForm: pageRoute<{ taskId?: string }>('schedule/task') };

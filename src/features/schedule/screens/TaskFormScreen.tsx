@@ -1,0 +1,114 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { optionsOf } from '@/components/form/Choices';
+import { FieldRow } from '@/components/form/FieldFrame';
+import { ChoiceField, DateField, TextField } from '@/components/form/Fields';
+import { FormPage } from '@/components/form/FormShells';
+import { SelectField } from '@/components/form/SelectField';
+import { AwaitPage } from '@/components/layout/Page';
+import type { Db } from '@/db/database';
+import { findRecord } from '@/db/find';
+import { dateOf, toWallTime } from '@/domain/dates';
+import { REPEATS } from '@/domain/repeats';
+import { AnimalField } from '@/features/animals/components/AnimalPicker';
+import { listPlaces } from '@/features/animals/places';
+import { deleteWithUndo, perform } from '@/hooks/actions';
+import { useEntryForm } from '@/hooks/form/useEntryForm';
+import { useSnapshot } from '@/hooks/queries';
+import type { ScreenProps } from '@/hooks/routing';
+import { useFormat, useText } from '@/i18n/locale';
+
+import { completeTask, saveTask } from '../commands';
+
+const HOUR_MS = 3_600_000;
+
+async function load(db: Db, taskId: string | undefined) {
+  const task = await findRecord(db, 'task', taskId);
+  return task || !taskId ? { task, groups: (await listPlaces(db)).groups } : null;
+}
+
+export function TaskFormScreen({ taskId }: ScreenProps<'TaskForm'>) {
+  const t = useText();
+  return (
+    <AwaitPage query={useSnapshot(['taskForm', taskId], (db) => load(db, taskId))} title={t('schedule.task')}>
+      {(data) => <Editor key={taskId} {...data} />}
+    </AwaitPage>
+  );
+}
+
+function Editor({ task, groups }: NonNullable<Awaited<ReturnType<typeof load>>>) {
+  const { t, date, dateTime } = useFormat();
+  const [when] = useState(() => task?.dueAt ?? `${toWallTime(Date.now() + HOUR_MS).slice(0, 13)}:00`);
+  const form = useEntryForm({
+    draftKey: `task:${task?.id ?? 'new'}`,
+    initial: {
+      title: task?.title ?? '',
+      date: dateOf(when),
+      time: when.slice(11),
+      repeat: task?.repeat ?? 'none',
+      animalId: task?.animalId ?? null,
+      groupId: task?.groupId ?? null,
+    },
+    read: ({ repeat, animalId, groupId }, reader) => ({
+      title: reader.required('title'),
+      dueAt: reader.wallTime('date', 'time'),
+      repeat,
+      animalId,
+      groupId,
+    }),
+    save: (writer, input) => saveTask(input, task?.id)(writer),
+  });
+  const complete = async (id: string) =>
+    (await perform(completeTask(id), t('schedule.done'))) && form.abandon();
+
+  return (
+    <FormPage
+      form={form}
+      title={t('schedule.task')}
+      onDelete={task ? () => deleteWithUndo('task', task.id) : undefined}
+    >
+      {task?.doneAt && <Notice tone="good" text={t('schedule.doneAt', { time: dateTime(task.doneAt) })} />}
+      <Card look="grey">
+        <TextField form={form} name="title" label={t('schedule.title')} autoFocus={!task} />
+        <FieldRow>
+          <DateField form={form} name="date" label={t('common.date')} />
+          <DateField form={form} name="time" mode="time" label={t('common.time')} />
+        </FieldRow>
+        <ChoiceField
+          form={form}
+          name="repeat"
+          label={t('schedule.repeat')}
+          hint={task?.until && t('schedule.endsOn', { date: date(task.until) })}
+          options={optionsOf(REPEATS, (repeat) => t(`schedule.repeats.${repeat}`))}
+        />
+      </Card>
+      <Card look="grey" title={t('schedule.forWhom')}>
+        <AnimalField
+          label={t('schedule.animal')}
+          value={form.values.animalId}
+          onChange={(animalId) => form.change({ animalId, groupId: null })}
+        />
+        {groups.length > 0 && (
+          <SelectField
+            label={t('common.group')}
+            noneLabel={t('common.choose')}
+            options={groups.map(({ id, name }) => ({ id, label: name }))}
+            value={form.values.groupId}
+            onChange={(groupId) => form.change({ groupId, animalId: null })}
+          />
+        )}
+      </Card>
+      {task?.status === 'open' && !form.isDirty && (
+        <Button
+          look="outline"
+          icon="checkmark"
+          label={t('schedule.markDone')}
+          onPress={() => complete(task.id)}
+        />
+      )}
+    </FormPage>
+  );
+}
