@@ -352,10 +352,17 @@ CREATE TABLE `task` (
 	`dueAt` text NOT NULL,
 	`repeat` text NOT NULL,
 	`status` text NOT NULL,
-	`sourceEventId` text
+	`doneAt` text,
+	`sourceEventId` text,
+	`seriesId` text,
+	`number` integer NOT NULL,
+	`anchorAt` text,
+	`anchorNumber` integer NOT NULL,
+	`until` text
 );
 --> statement-breakpoint
 CREATE INDEX `task_due` ON `task` (`status`,`dueAt`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `task_done` ON `task` (`status`,`doneAt`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `task_animal` ON `task` (`animalId`) WHERE deleted = 0 and "animalId" is not null;--> statement-breakpoint
 CREATE INDEX `task_group` ON `task` (`groupId`) WHERE deleted = 0 and "groupId" is not null;--> statement-breakpoint
 CREATE INDEX `task_source` ON `task` (`sourceEventId`) WHERE deleted = 0 and "sourceEventId" is not null;
