@@ -1,3 +1,65 @@
 import type { Phrases } from '../phrases';
 
-export const transfer = {} satisfies Phrases;
+export const transfer = {
+  title: ['Backup and export', 'Sicherung und Export'],
+  working: ['One moment…', 'Einen Moment …'],
+  backUp: ['Create backup', 'Sicherung erstellen'],
+  fileName: ['Animal-records', 'Tierdaten'],
+  lastBackup: ['Last backup: {{date}}', 'Letzte Sicherung: {{date}}'],
+  noBackup: [
+    'No backup yet. One file holds all records and photos.',
+    'Noch keine Sicherung. Eine Datei enthält alle Einträge und Fotos.',
+  ],
+  dueTitle: ['Time for a backup', 'Zeit für eine Sicherung'],
+  dueHint: [
+    'None for {{days}} days or more. Create one in Settings.',
+    'Seit mindestens {{days}} Tagen keine. Erstelle sie in den Einstellungen.',
+  ],
+  restore: ['Restore backup', 'Sicherung einlesen'],
+  restoreHint: ['Adds what is missing. Newer entries stay.', 'Ergänzt, was fehlt. Neuere Einträge bleiben.'],
+  restored: [
+    'Restored. Records: {{records}}, photos: {{photos}}.',
+    'Wiederhergestellt. Einträge: {{records}}, Fotos: {{photos}}.',
+  ],
+  nothingNew: ['This backup holds nothing newer.', 'Diese Sicherung enthält nichts Neueres.'],
+  refused: {
+    foreign: [
+      'This file is not a backup from this app. Choose a .petbackup file. Nothing was changed.',
+      'Diese Datei ist keine Sicherung dieser App. Wähle eine .petbackup-Datei. Nichts wurde geändert.',
+    ],
+    newer: [
+      'This backup is from a newer version. Update the app first. Nothing was changed.',
+      'Diese Sicherung stammt aus einer neueren Version. Aktualisiere zuerst die App. Nichts wurde geändert.',
+    ],
+    damaged: [
+      'This backup is damaged or incomplete. Try another copy. Nothing was changed.',
+      'Diese Sicherung ist beschädigt oder unvollständig. Versuche eine andere Kopie. Nichts wurde geändert.',
+    ],
+    tooLarge: [
+      'A backup can hold at most {{limit}} GB. Nothing was changed.',
+      'Eine Sicherung fasst höchstens {{limit}} GB. Nichts wurde geändert.',
+    ],
+  },
+  export: ['Export as CSV', 'Als CSV exportieren'],
+  exportHint: ['Tables for Excel and other spreadsheets', 'Tabellen für Excel und ähnliche Programme'],
+  table: {
+    animals: ['Animals', 'Tiere'],
+    weights: ['Weights', 'Gewichte'],
+    health: ['Health events', 'Gesundheit'],
+    production: ['Production', 'Produktion'],
+  },
+  column: {
+    animal: ['Animal', 'Tier'],
+    animalId: ['Animal ID', 'Tier-ID'],
+    status: ['Health status', 'Gesundheitszustand'],
+    leftOn: ['Left on', 'Abgang am'],
+    weight: ['Weight', 'Gewicht'],
+    sampleSize: ['Head weighed', 'Gewogene Tiere'],
+    withdrawalDays: ['{{food}} withdrawal (days)', 'Wartezeit {{food}} (Tage)'],
+    withdrawalThrough: ['{{food}} withdrawal through', 'Wartezeit {{food}} bis'],
+    product: ['Product', 'Erzeugnis'],
+    quantity: ['Quantity', 'Menge'],
+    quality: ['Quality', 'Qualität'],
+  },
+  product: { milk: ['Milk', 'Milch'], egg: ['Eggs', 'Eier'], wool: ['Wool', 'Wolle'] },
+} satisfies Phrases;

@@ -1,3 +1,24 @@
+import { ListRow } from '@/components/common/ListRow';
+import { useLiveQuery } from '@/hooks/queries';
+import { useAppNavigation } from '@/hooks/routing';
+import { useToday } from '@/hooks/useToday';
+import { useText } from '@/i18n/locale';
+
+import { BACKUP_DUE_DAYS, isBackupDue } from '../lastBackup';
+
+/** Only navigates, so that the backup code stays out of the start-up bundle. */
 export function BackupReminder() {
-  return null;
+  const t = useText();
+  const today = useToday();
+  const navigation = useAppNavigation();
+  const isDue = useLiveQuery(['backupDue', today], (db) => isBackupDue(db, today)).data;
+  if (!isDue) return null;
+  return (
+    <ListRow
+      icon="archive-outline"
+      title={t('transfer.dueTitle')}
+      caption={t('transfer.dueHint', { days: BACKUP_DUE_DAYS })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+    />
+  );
 }

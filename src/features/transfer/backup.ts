@@ -1,0 +1,72 @@
+import { strFromU8, strToU8 } from 'fflate';
+import * as z from 'zod/mini';
+
+import type { Database } from '@/db/database';
+import { forEachEnvelopePage } from '@/db/envelopes';
+import { mergeIncoming } from '@/db/merge';
+import { RECORD_KINDS } from '@/domain/records';
+import { type Envelope, envelopeSchema } from '@/domain/records/envelope';
+import type { Append, PickedFile } from '@/services/files/types';
+import type { PhotoFiles } from '@/services/photos/types';
+
+import { forEachPart, orDamaged, startBackupFile } from './backupFile';
+
+/** The name of each part that holds a page of records. Any other part is a photo under its own name. */
+const RECORDS = 'records.json';
+/** Keeps a page of group entries with thousands of members each within one part. */
+const PAGE_SIZE = 250;
+
+const pageSchema = z.array(envelopeSchema);
+const photoName = RECORD_KINDS.photo.schema.shape.localUri;
+
+const photoOf = ({ kind, record }: Envelope) =>
+  kind === 'photo' && !record.deleted ? photoName.safeParse(record.localUri).data : undefined;
+
+/** Writes every record, deleted ones included, and the photos that are in use. */
+export async function writeBackup(database: Database, photos: PhotoFiles, append: Append): Promise<void> {
+  const file = startBackupFile(append);
+  const names = new Set<string>();
+  // One transaction, so that a save in between cannot leave half of its records in the file.
+  await database.transaction((db) =>
+    forEachEnvelopePage(
+      db,
+      async (page) => {
+        file.add({ name: RECORDS, bytes: strToU8(JSON.stringify(page)) }, { compress: true });
+        for (const name of page.map(photoOf)) if (name) names.add(name);
+      },
+      PAGE_SIZE,
+    ),
+  );
+  for (const name of names) {
+    const bytes = await photos.read(name);
+    if (bytes) file.add({ name, bytes });
+  }
+  file.finish();
+}
+
+/**
+ * Merges a backup by the sync rule, all or nothing, and returns how many records and photo files it
+ * brought. A photo's file never changes, so one that is already here stays.
+ */
+export async function restoreBackup(database: Database, photos: PhotoFiles, file: PickedFile) {
+  const present = new Set(await photos.list());
+  const added: string[] = [];
+  let records = 0;
+  try {
+    await database.transaction((db) =>
+      forEachPart(file, async ({ name, bytes }) => {
+        if (name === RECORDS) {
+          const page = orDamaged(() => pageSchema.parse(JSON.parse(strFromU8(bytes))));
+          records += (await mergeIncoming(db, page, { queue: true })).length;
+        } else if (!present.has(name)) {
+          added.push(orDamaged(() => photoName.parse(name)));
+          await photos.write(name, bytes);
+        }
+      }),
+    );
+  } catch (error) {
+    await Promise.allSettled(added.map((name) => photos.remove(name)));
+    throw error;
+  }
+  return { records, photos: added.length };
+}
