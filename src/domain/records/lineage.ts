@@ -2,20 +2,37 @@ import * as z from 'zod/mini';
 
 import * as field from './fields';
 
-const breedingEvent = z.object({
-  sireId: field.link(),
-  damId: field.id(),
-  date: field.date(),
-  expectedDue: field.optional(field.date()),
-  outcome: z._default(field.choice(['pending', 'success', 'failed']), 'pending'),
-  offspringCount: field.optional(field.whole(0, 100_000)),
-});
+export const BREEDING_OUTCOMES = ['pending', 'success', 'failed'] as const;
+
+const breedingEvent = z
+  .object({
+    sireId: field.link(),
+    damId: field.id(),
+    date: field.date(),
+    expectedDue: field.optional(field.date()),
+    outcome: z._default(field.choice(BREEDING_OUTCOMES), 'pending'),
+    offspringCount: field.optional(field.whole(0, 100_000)),
+  })
+  .check(
+    field.rule('sireId', 'sameParents', ({ sireId, damId }) => sireId !== damId),
+    field.rule(
+      'expectedDue',
+      'beforeStart',
+      ({ date, expectedDue }) => expectedDue === null || expectedDue >= date,
+    ),
+  );
+
+/** Country, database and animal. The database is letters for thoroughbreds, as in 372IRE…. */
+const ueln = field.optionalText().check(
+  z.overwrite((code: string | null) => code?.replace(/[\s.-]/g, '').toUpperCase() ?? null),
+  field.satisfying((code: string | null) => code === null || /^\d{3}[\dA-Z]{12}$/.test(code), 'ueln'),
+);
 
 /** Its id is its animal's. The passport number is the animal's `passportNo`. */
 const equinePassport = z.object({
   animalId: field.id(),
   issuer: field.text(120),
-  ueln: field.optionalText(),
+  ueln,
   issueDate: field.optional(field.date()),
 });
 

@@ -1,1 +1,3 @@
-export const passportRoutes = {};
+import { pageRoute } from '@/hooks/routing';
+
+export const passportRoutes = { Passport: pageRoute<{ animalId: string }>('animals/:animalId/passport') };

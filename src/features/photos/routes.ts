@@ -1,1 +1,7 @@
-export const photoRoutes = {};
+import { pageRoute } from '@/hooks/routing';
+
+export const photoRoutes = {
+  /** The gallery, or with `album` the pages of the equine passport. */
+  Photos: pageRoute<{ animalId: string; album?: 'passport' }>('animals/:animalId/photos'),
+  Photo: pageRoute<{ photoId: string }>('photos/:photoId'),
+};

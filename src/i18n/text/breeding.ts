@@ -1,3 +1,39 @@
 import type { Phrases } from '../phrases';
 
-export const breeding = {} satisfies Phrases;
+export const breeding = {
+  title: ['Breeding', 'Zucht'],
+  add: ['Add breeding event', 'Verpaarung eintragen'],
+  event: ['Breeding event', 'Verpaarung'],
+  emptyTitle: ['No breeding events yet', 'Noch keine Verpaarungen'],
+  emptyHint: [
+    'Note a mating to see when the young are due.',
+    'Trage eine Verpaarung ein, um zu sehen, wann der Nachwuchs kommt.',
+  ],
+  course: ['Dates and outcome', 'Termine und Ergebnis'],
+  expectedDue: ['Expected due date', 'Erwarteter Geburtstermin'],
+  usualDays: ['Usually about {{days}} days.', 'Üblich sind etwa {{days}} Tage.'],
+  dueOn: ['Due {{date}}', 'Erwartet am {{date}}'],
+  outcome: ['Outcome', 'Ergebnis'],
+  outcomes: {
+    pending: ['Pending', 'Offen'],
+    success: ['Successful', 'Erfolgreich'],
+    failed: ['Failed', 'Erfolglos'],
+  },
+  offspringCount: ['Number of offspring', 'Zahl der Nachkommen'],
+  born_one: ['{{count}} offspring', '{{count}} Nachkomme'],
+  born_other: ['{{count}} offspring', '{{count}} Nachkommen'],
+  addOffspring: ['Add offspring', 'Nachwuchs anlegen'],
+  young: ['Offspring {{number}}', 'Jungtier {{number}}'],
+  addYoung: ['Add another', 'Weiteres Jungtier'],
+  removeYoung: ['Remove', 'Entfernen'],
+  added: ['{{number}} animals added', '{{number}} Tiere angelegt'],
+  unknown: ['Unknown', 'Unbekannt'],
+  pedigree: ['Pedigree', 'Stammbaum'],
+  pedigreeHint: ['Three generations', 'Drei Generationen'],
+  noParents: ['No parents entered', 'Keine Eltern eingetragen'],
+  noParentsHint: ['Choose the sire and dam from your animals.', 'Wähle Vater und Mutter aus deinen Tieren.'],
+  grandsire: ['Grandsire', 'Großvater'],
+  granddam: ['Granddam', 'Großmutter'],
+  greatGrandsire: ['Great-grandsire', 'Urgroßvater'],
+  greatGranddam: ['Great-granddam', 'Urgroßmutter'],
+} satisfies Phrases;

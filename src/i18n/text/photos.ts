@@ -1,6 +1,27 @@
 import type { Phrases } from '../phrases';
 
 export const photos = {
+  gallery: {
+    title: ['Photos', 'Fotos'],
+    add: ['Add photo', 'Foto hinzufügen'],
+    emptyTitle: ['No photos yet', 'Noch keine Fotos'],
+    emptyHint: ['Any photo here can be the profile photo.', 'Jedes Foto hier kann das Profilbild werden.'],
+  },
+  passport: {
+    title: ['Passport pages', 'Passseiten'],
+    add: ['Add page', 'Seite hinzufügen'],
+    emptyTitle: ['No pages yet', 'Noch keine Seiten'],
+    emptyHint: [
+      'Photograph the pages that you want at hand.',
+      'Fotografiere die Seiten, die du dabeihaben möchtest.',
+    ],
+  },
+  photo: ['Photo', 'Foto'],
+  count_one: ['{{count}} photo', '{{count}} Foto'],
+  count_other: ['{{count}} photos', '{{count}} Fotos'],
+  caption: ['Caption', 'Bildunterschrift'],
+  useAsProfile: ['Use as profile photo', 'Als Profilbild verwenden'],
+  missing: ['Not on this device', 'Nicht auf diesem Gerät'],
   camera: ['Take a photo', 'Foto aufnehmen'],
   library: ['Choose from library', 'Aus Fotos wählen'],
   deniedTitle: ['No access to the camera', 'Kein Zugriff auf die Kamera'],

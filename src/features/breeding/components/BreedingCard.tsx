@@ -1,5 +1,25 @@
+import { SummaryCard } from '@/components/common/Card';
 import type { Animal } from '@/features/animals/queries';
+import { useLiveQuery } from '@/hooks/queries';
+import { useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
 
-export function BreedingCard(_: { animal: Animal }) {
-  return null;
+import { outcomeText, pairText } from '../describe';
+import { listBreedingEvents } from '../queries';
+
+export function BreedingCard({ animal }: { animal: Animal }) {
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const events = useLiveQuery(['latestBreeding', animal.id], (db) =>
+    listBreedingEvents(db, animal.id, { limit: 2, offset: 0 }),
+  ).data;
+  return (
+    <SummaryCard
+      icon="git-branch-outline"
+      title={format.t('breeding.title')}
+      facts={events?.map((event) => ({ label: pairText(event, format), value: outcomeText(event, format) }))}
+      emptyText={format.t('breeding.emptyTitle')}
+      onPress={() => navigation.navigate('Breeding', { animalId: animal.id })}
+    />
+  );
 }

@@ -1,5 +1,10 @@
 import type { ScreensOf } from '@/hooks/routing';
 
 import type { photoRoutes } from '../routes';
+import { PhotoScreen } from './PhotoScreen';
+import { PhotosScreen } from './PhotosScreen';
 
-export const photoScreens: ScreensOf<typeof photoRoutes> = {};
+export const photoScreens: ScreensOf<typeof photoRoutes> = {
+  Photos: () => PhotosScreen,
+  Photo: () => PhotoScreen,
+};

@@ -1,0 +1,43 @@
+import { and, count, eq } from 'drizzle-orm';
+
+import { live } from '@/db/sql';
+import { animals } from '@/db/tables/animals';
+import type { Writer } from '@/db/writer';
+import { inheritedFrom } from '@/domain/breeding';
+import type { IsoDate } from '@/domain/dates';
+import { InvalidInput } from '@/domain/problems';
+import type { Sex } from '@/domain/vocabulary';
+
+import { findMating } from './queries';
+
+interface Litter {
+  birthDate: IsoDate;
+  young: { name: string; sex: Sex }[];
+}
+
+/** Creates a litter in its dam's operation, all of it or none, and raises the event's count to match. */
+export async function saveOffspring(writer: Writer, eventId: string, { birthDate, young }: Litter) {
+  const mating = await findMating(writer.db, eventId);
+  if (!mating) throw new Error('The breeding event or its dam was deleted');
+  const { event, dam, sire } = mating;
+  if (birthDate < event.date) throw new InvalidInput({ birthDate: { code: 'beforeStart' } });
+
+  const shared = {
+    ...inheritedFrom(dam, sire),
+    birthDate,
+    operationId: dam.homeOperationId,
+    damId: dam.id,
+    sireId: sire?.id,
+  };
+  const saved = await writer.saveAll(
+    'animal',
+    young.map((own) => ({ ...shared, ...own })),
+  );
+  const [litter] = await writer.db
+    .select({ size: count() })
+    .from(animals)
+    .where(and(live(animals), eq(animals.damId, dam.id), eq(animals.birthDate, birthDate)));
+  const offspringCount = Math.max(event.offspringCount ?? 0, litter!.size);
+  await writer.save('breedingEvent', { id: eventId, outcome: 'success', offspringCount });
+  return saved;
+}

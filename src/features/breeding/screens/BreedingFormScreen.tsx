@@ -1,0 +1,130 @@
+import { Card } from '@/components/common/Card';
+import { optionsOf } from '@/components/form/Choices';
+import { ChoiceField, DateField, NumberField } from '@/components/form/Fields';
+import { FormPage } from '@/components/form/FormShells';
+import { AwaitPage } from '@/components/layout/Page';
+import type { Db } from '@/db/database';
+import { findRecord } from '@/db/find';
+import { daysToBirth, suggestedDue } from '@/domain/breeding';
+import { isIsoDate } from '@/domain/dates';
+import { BREEDING_OUTCOMES } from '@/domain/records/lineage';
+import { AnimalField } from '@/features/animals/components/AnimalPicker';
+import { deleteWithUndo } from '@/hooks/actions';
+import { useEntryForm } from '@/hooks/form/useEntryForm';
+import { useRecord, useSnapshot } from '@/hooks/queries';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
+import { useToday } from '@/hooks/useToday';
+import { useFormat, useText } from '@/i18n/locale';
+
+async function load(db: Db, animalId: string, eventId?: string) {
+  const event = await findRecord(db, 'breedingEvent', eventId);
+  const animal = eventId && !event ? null : await findRecord(db, 'animal', animalId);
+  return animal && { animal, event };
+}
+
+export function BreedingFormScreen({ animalId, eventId }: ScreenProps<'BreedingForm'>) {
+  const t = useText();
+  const query = useSnapshot(['breedingForm', animalId, eventId], (db) => load(db, animalId, eventId));
+  return (
+    <AwaitPage query={query} title={t('breeding.event')}>
+      {(data) => <Editor {...data} />}
+    </AwaitPage>
+  );
+}
+
+function Editor({ animal, event }: NonNullable<Awaited<ReturnType<typeof load>>>) {
+  const { t, input } = useFormat();
+  const today = useToday();
+  const navigation = useAppNavigation();
+  const pair =
+    event ??
+    (animal.sex === 'male' ? { sireId: animal.id, damId: null } : { sireId: null, damId: animal.id });
+  const form = useEntryForm({
+    draftKey: `breeding:${event?.id ?? animal.id}`,
+    initial: {
+      sireId: pair.sireId,
+      damId: pair.damId,
+      date: event?.date ?? today,
+      expectedDue: event?.expectedDue ?? '',
+      // Until the user sets a due date, it follows the dam and the date.
+      suggestsDue: !event,
+      outcome: event?.outcome ?? 'pending',
+      offspringCount: input(event?.offspringCount),
+    },
+    read: (values, reader) => ({
+      fields: {
+        id: event?.id,
+        sireId: values.sireId,
+        damId: reader.required('damId'),
+        date: reader.date('date'),
+        expectedDue: reader.optionalDate('expectedDue'),
+        outcome: values.outcome,
+        offspringCount: values.outcome === 'success' ? reader.optionalNumber('offspringCount') : null,
+      },
+      suggestsDue: values.suggestsDue,
+    }),
+    async save(writer, { fields, suggestsDue }) {
+      const dam = suggestsDue ? await findRecord(writer.db, 'animal', fields.damId) : null;
+      const expectedDue = dam ? suggestedDue(dam, fields.date) : fields.expectedDue;
+      return writer.save('breedingEvent', { ...fields, expectedDue });
+    },
+    onSaved: ({ value }) =>
+      value.outcome === 'success' && event?.outcome !== 'success'
+        ? navigation.replace('OffspringForm', { eventId: value.id })
+        : navigation.goBack(),
+  });
+  const { damId, date, suggestsDue, outcome } = form.values;
+  const dam = useRecord('animal', damId).data;
+  const suggestion = suggestsDue && dam && isIsoDate(date) ? suggestedDue(dam, date) : null;
+  const days = dam && daysToBirth(dam);
+  const dueForm: typeof form = {
+    ...form,
+    values: { ...form.values, expectedDue: suggestion ?? form.values.expectedDue },
+    change: (values) => form.change({ ...values, suggestsDue: false }),
+  };
+
+  return (
+    <FormPage
+      form={form}
+      title={t('breeding.event')}
+      onDelete={event ? () => deleteWithUndo('breedingEvent', event.id) : undefined}
+    >
+      <Card look="grey" title={t('animals.parents')}>
+        {(
+          [
+            ['dam', 'male'],
+            ['sire', 'female'],
+          ] as const
+        ).map(([role, notSex]) => (
+          <AnimalField
+            key={role}
+            label={t(`animals.${role}`)}
+            filter={{ species: animal.species, presence: 'any', notSex }}
+            value={form.values[`${role}Id`]}
+            error={form.errors[`${role}Id`]}
+            onChange={(id) => form.change({ [`${role}Id`]: id })}
+          />
+        ))}
+      </Card>
+      <Card look="grey" title={t('breeding.course')}>
+        <DateField form={form} name="date" label={t('common.date')} />
+        <DateField
+          form={dueForm}
+          name="expectedDue"
+          label={t('breeding.expectedDue')}
+          hint={days ? t('breeding.usualDays', { days }) : null}
+          isOptional
+        />
+        <ChoiceField
+          form={form}
+          name="outcome"
+          label={t('breeding.outcome')}
+          options={optionsOf(BREEDING_OUTCOMES, (value) => t(`breeding.outcomes.${value}`))}
+        />
+        {outcome === 'success' && (
+          <NumberField whole form={form} name="offspringCount" label={t('breeding.offspringCount')} />
+        )}
+      </Card>
+    </FormPage>
+  );
+}

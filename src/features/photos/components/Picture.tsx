@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Txt } from '@/components/common/Txt';
+import { palette, radius, space } from '@/constants/theme';
+import { usePhotoUri } from '@/hooks/usePhotoUri';
+import { useText } from '@/i18n/locale';
+
+interface Props {
+  fileName: string;
+  /** Empty where the text beside the picture already names it. */
+  label: string;
+  fit: 'cover' | 'contain';
+}
+
+/** A stored photo in a square, or a placeholder where its file is missing or damaged. */
+export function Picture({ fileName, label, fit }: Props) {
+  const t = useText();
+  const uri = usePhotoUri(fileName);
+  const [damagedUri, setDamagedUri] = useState<string>();
+  return (
+    <View style={styles.frame}>
+      {uri && uri !== damagedUri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          contentFit={fit}
+          accessibilityLabel={label}
+          onError={() => setDamagedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        uri !== undefined && (
+          <>
+            <Icon name="image-outline" size={28} colour="muted" />
+            <Txt variant="caption" colour="muted" centred>
+              {t('photos.missing')}
+            </Txt>
+          </>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.row,
+    backgroundColor: palette.grey,
+  },
+});

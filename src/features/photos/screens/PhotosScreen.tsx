@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { Line } from '@/components/common/Stack';
+import { Blank } from '@/components/common/States';
+import { Tap } from '@/components/common/Tap';
+import { Txt } from '@/components/common/Txt';
+import { Page } from '@/components/layout/Page';
+import { PagedList } from '@/components/layout/PagedList';
+import { space } from '@/constants/theme';
+import { toWallTime } from '@/domain/dates';
+import { chunks } from '@/domain/lists';
+import { SubjectTitle } from '@/features/animals/components/SubjectTitle';
+import { useAnimal } from '@/features/animals/queries';
+import { perform } from '@/hooks/actions';
+import { usePagedQuery } from '@/hooks/queries';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
+
+import { choosePhoto } from '../choosePhoto';
+import { Picture } from '../components/Picture';
+import { listPhotos } from '../queries';
+
+export function PhotosScreen({ animalId, ...params }: ScreenProps<'Photos'>) {
+  const { t, date } = useFormat();
+  const navigation = useAppNavigation();
+  const album = params.album === 'passport' ? 'passport' : 'gallery';
+  const profilePhotoId = useAnimal(animalId).data?.profilePhotoId;
+  const list = usePagedQuery(['photos', animalId, album], (db, page) =>
+    listPhotos(db, animalId, album, page),
+  );
+  const rows = list.data && chunks(list.data, 2).map((pair) => ({ id: pair[0]!.id, pair }));
+
+  async function add() {
+    const localUri = await choosePhoto(t(`photos.${album}.add`));
+    if (localUri)
+      await perform((writer) =>
+        writer.save('photo', { animalId, album, localUri, takenAt: toWallTime(writer.now) }),
+      );
+  }
+
+  return (
+    <Page
+      title={<SubjectTitle animalId={animalId} section={t(`photos.${album}.title`)} />}
+      footer={<Button icon="camera-outline" label={t(`photos.${album}.add`)} onPress={add} />}
+    >
+      <PagedList
+        query={{ ...list, data: rows }}
+        empty={
+          <Blank
+            icon="images-outline"
+            title={t(`photos.${album}.emptyTitle`)}
+            hint={t(`photos.${album}.emptyHint`)}
+          />
+        }
+        renderRow={({ pair }) => (
+          <Line top gap="md">
+            {pair.map(({ id, localUri, caption, takenAt }) => (
+              <Tap key={id} style={styles.tile} onPress={() => navigation.navigate('Photo', { photoId: id })}>
+                <Picture fileName={localUri} label="" fit="cover" />
+                <Txt variant="small" numberOfLines={2}>
+                  {caption ?? date(takenAt)}
+                </Txt>
+                {id === profilePhotoId && <Badge tone="info" icon="star" label={t('animals.profilePhoto')} />}
+              </Tap>
+            ))}
+            {pair.length === 1 && <View style={styles.tile} />}
+          </Line>
+        )}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flex: 1, gap: space.xs } });
