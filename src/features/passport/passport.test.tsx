@@ -1,0 +1,26 @@
+import { fill, launchApp, press, see } from '@test/app';
+import { saveOne } from '@test/database';
+
+import { findRecord } from '@/db/find';
+
+test('a passport checks its UELN and shares its number with the animal', async () => {
+  const database = await launchApp();
+  const { id } = await saveOne(database, 'animal', {
+    name: 'Star',
+    species: 'ungulate',
+    subSpecies: 'horse',
+  });
+  await press(/^Star/);
+  await press(/^Equine passport/);
+  await fill('Passport number', 'P-17');
+  await fill('Issuing body', 'Weatherbys');
+  await fill('UELN', '372IRE1234');
+  await press('Save');
+  await see(/A UELN has 15 characters/);
+  expect((await findRecord(database.db, 'animal', id))?.passportNo).toBeNull();
+
+  await fill('UELN', '372 ire 00123456t');
+  await press('Save');
+  await see('372IRE00123456T');
+  expect((await findRecord(database.db, 'animal', id))?.passportNo).toBe('P-17');
+});
