@@ -26,5 +26,26 @@ export const pro = {
     groups: ['Groups, weigh days and group treatments', 'Gruppen, Wiegetage und Gruppenbehandlungen'],
     operations: ['Several operations', 'Mehrere Betriebe'],
   },
+  offer: ['Buy Pro or restore your purchase', 'Pro kaufen oder Kauf wiederherstellen'],
+  unlimited: ['Unlimited animals, groups and operations', 'Unbegrenzt viele Tiere, Gruppen und Betriebe'],
+  unavailable: [
+    'The store is not available in this version, so Pro cannot be bought here.',
+    'Der Store ist in dieser Version nicht verfügbar, daher lässt sich Pro hier nicht kaufen.',
+  ],
+  outcome: {
+    pending: [
+      'Your purchase is waiting for approval. Pro unlocks once it is confirmed.',
+      'Dein Kauf wartet auf Bestätigung. Danach wird Pro freigeschaltet.',
+    ],
+    failed: [
+      'The store did not complete the purchase. Nothing has changed.',
+      'Der Store hat den Kauf nicht abgeschlossen. Es wurde nichts geändert.',
+    ],
+    notOwned: ['No earlier purchase was found.', 'Es wurde kein früherer Kauf gefunden.'],
+    unreachable: [
+      'The store could not be reached. Check your connection.',
+      'Der Store ist nicht erreichbar. Prüfe deine Verbindung.',
+    ],
+  },
   preview: ['Preview store: no payment is taken.', 'Vorschau-Store: Es wird nichts berechnet.'],
 } satisfies Phrases;

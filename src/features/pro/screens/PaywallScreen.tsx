@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -8,31 +8,61 @@ import { Heading, Txt } from '@/components/common/Txt';
 import { ScrollPage } from '@/components/layout/Page';
 import { IS_PREVIEW } from '@/constants/build';
 import { appDatabase } from '@/db/appDatabase';
-import { storedEntitlement } from '@/db/localValues';
+import { attempt } from '@/hooks/actions';
 import { useFeedback } from '@/hooks/feedback';
 import { useAppNavigation } from '@/hooks/routing';
 import { useText } from '@/i18n/locale';
+import { entitlements } from '@/services/entitlements/store';
+
+import { type Outcome, purchasePro, restorePro } from '../billing';
+import { useIsPro } from '../useIsPro';
+
+type Setback = { outcome: Exclude<Outcome, 'purchased' | 'cancelled'>; request: typeof purchasePro };
 
 export function PaywallScreen() {
   const t = useText();
   const navigation = useAppNavigation();
   const blocked = useFeedback((state) => state.blocked);
-  const isPro = useRef(false);
-  useEffect(() => () => useFeedback.getState().blocked?.resume(isPro.current), []);
+  const isPro = useIsPro();
+  const [setback, setSetback] = useState<Setback>();
+  const isUnlocked = useRef(false);
 
-  async function unlock() {
-    await appDatabase().transaction((db) =>
-      storedEntitlement.set(db, { isPro: true, verifiedAt: Date.now() }),
-    );
-    isPro.current = true;
+  useEffect(() => () => useFeedback.getState().blocked?.resume(isUnlocked.current), []);
+
+  // Follows the stored entitlement, so that a pending purchase that comes through closes the page too.
+  useEffect(() => {
+    if (!isPro || isUnlocked.current) return;
+    isUnlocked.current = true;
     navigation.goBack();
+  }, [isPro, navigation]);
+
+  async function askStore(request: Setback['request']) {
+    setSetback(undefined);
+    const outcome = await attempt(async () => entitlements && request(appDatabase(), entitlements));
+    if (outcome && outcome !== 'purchased' && outcome !== 'cancelled') setSetback({ outcome, request });
   }
 
+  const canRetry = setback?.outcome === 'unreachable';
+  const footer = entitlements && (
+    <>
+      <Button label={t('pro.unlock')} onPress={() => askStore(purchasePro)} />
+      <Button look="outline" label={t('pro.restore')} onPress={() => askStore(restorePro)} />
+    </>
+  );
+
   return (
-    <ScrollPage
-      title={t('pro.title')}
-      footer={IS_PREVIEW && <Button label={t('pro.unlock')} onPress={unlock} />}
-    >
+    <ScrollPage title={t('pro.title')} footer={footer}>
+      {setback && (
+        <Notice
+          isAlert
+          tone={setback.outcome === 'pending' ? 'info' : 'warning'}
+          text={t(`pro.outcome.${setback.outcome}`)}
+          action={
+            canRetry ? { label: t('common.retry'), onPress: () => askStore(setback.request) } : undefined
+          }
+        />
+      )}
+      {!entitlements && <Notice tone="warning" text={t('pro.unavailable')} />}
       <Card look="cream">
         <Heading>{t('pro.hero')}</Heading>
         <Txt>{blocked ? t(`pro.blocked.${blocked.kind}`) : t('pro.once')}</Txt>

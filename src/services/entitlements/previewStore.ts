@@ -1,0 +1,11 @@
+import { appDatabase } from '@/db/appDatabase';
+import { storedEntitlement } from '@/db/localValues';
+
+import type { Entitlements } from './types';
+
+/** Takes no payment. It keeps no account of its own, so it never takes Pro away. */
+export const previewStore: Entitlements = {
+  isPro: async () => null,
+  purchase: async () => 'purchased',
+  restore: async () => (await storedEntitlement.get(appDatabase().db))?.isPro ?? false,
+};
