@@ -1,7 +1,7 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { MassUnit } from '../../domain/units';
-import { sparseIndex, stamped, subject } from './columns';
+import { flag, sparseIndex, stamped, subject } from './columns';
 
 const nutrients = () => ({ proteinG: real(), fatG: real(), fibreG: real(), energyKcal: real() });
 
@@ -16,6 +16,7 @@ export const rationItems = sqliteTable(
     amount: real().notNull(),
     unit: text().$type<MassUnit>().notNull(),
     timesPerDay: integer().notNull(),
+    isShared: flag().default(false),
     startDate: text().notNull(),
     endDate: text(),
   },

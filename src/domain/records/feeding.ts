@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { roundTo } from '../numbers';
 import { MASS_UNITS } from '../units';
 import * as field from './fields';
 
@@ -7,13 +8,21 @@ const gramsPer100 = () => field.optional(field.between(0, 100));
 const dailyTarget = () => field.optional(field.positive());
 
 /** Values are per 100 g as fed. Null is unknown, not zero. */
-const feed = z.object({
-  name: field.text(),
-  proteinG: gramsPer100(),
-  fatG: gramsPer100(),
-  fibreG: gramsPer100(),
-  energyKcal: field.optional(field.between(0, 950)),
-});
+const feed = z
+  .object({
+    name: field.text(),
+    proteinG: gramsPer100(),
+    fatG: gramsPer100(),
+    fibreG: gramsPer100(),
+    energyKcal: field.optional(field.between(0, 950)),
+  })
+  .check(
+    field.rule(
+      'proteinG',
+      'labelOver100',
+      ({ proteinG, fatG, fibreG }) => roundTo((proteinG ?? 0) + (fatG ?? 0) + (fibreG ?? 0), 6) <= 100,
+    ),
+  );
 
 const rationItem = z
   .object({
@@ -22,6 +31,8 @@ const rationItem = z
     amount: field.positive(),
     unit: field.choice(MASS_UNITS),
     timesPerDay: field.whole(1, 24),
+    /** A group's amount is for all its animals together, not for each. */
+    isShared: field.flag(),
     startDate: field.date(),
     endDate: field.optional(field.date()),
   })

@@ -1,3 +1,82 @@
 import type { Phrases } from '../phrases';
 
-export const feeding = {} satisfies Phrases;
+export const feeding = {
+  title: ['Feeding plan', 'Futterplan'],
+  emptyTitle: ['No ration yet', 'Noch keine Ration'],
+  emptyHint: [
+    'Add a feed and its amount to see the daily nutrients.',
+    'Trage ein Futter und die Menge ein, um die Nährstoffe pro Tag zu sehen.',
+  ],
+  addItem: ['Add feed', 'Futter hinzufügen'],
+  ration: ['Ration', 'Ration'],
+  feed: ['Feed', 'Futter'],
+  library: ['Feed library', 'Futtermittel'],
+  fromLibrary: ['From the library', 'Aus deinen Futtermitteln'],
+  search: ['Search feeds', 'Futter suchen'],
+  newFeed: ['New feed', 'Neues Futter'],
+  noFeeds: ['No feeds yet', 'Noch keine Futtermittel'],
+  unknownFeed: ['Unknown feed', 'Unbekanntes Futter'],
+  feedDeleted: [
+    'Deleted. Rations that use it stay as they are.',
+    'Gelöscht. Rationen mit diesem Futter bleiben unverändert.',
+  ],
+  labelHint: [
+    'Per 100 g as fed: 20 % on the label is 20 g. Leave blank what you do not know.',
+    'Je 100 g Frischmasse: 20 % auf dem Etikett sind 20 g. Lass leer, was du nicht weißt.',
+  ],
+  per100: ['Per 100 g: {{values}}', 'Je 100 g: {{values}}'],
+  perFeeding: ['Per feeding', 'Je Fütterung'],
+  amount: ['Amount', 'Menge'],
+  timesPerDay: ['Times per day', 'Fütterungen pro Tag'],
+  changeHint: ['A change applies from today.', 'Eine Änderung gilt ab heute.'],
+  removed: ['Removed from the ration', 'Aus der Ration entfernt'],
+  isShared: ['Shared by the group', 'Für die ganze Gruppe'],
+  isSharedHint: ['Otherwise each animal gets this amount.', 'Sonst bekommt jedes Tier diese Menge.'],
+  shared: ['shared', 'für alle zusammen'],
+  perHead: ['per head', 'je Tier'],
+  fromGroup: ['group’s ration', 'Ration der Gruppe'],
+  serving: ['{{amount}}, {{times}} × a day', '{{amount}}, {{times}} × täglich'],
+  daily: ['{{amount}} a day', '{{amount}} pro Tag'],
+  totals: ['Daily nutrients', 'Nährstoffe pro Tag'],
+  totalsPerHead: [
+    'Daily nutrients per head ({{head}} head)',
+    'Nährstoffe pro Tier und Tag (Bestand: {{head}})',
+  ],
+  noAnimals: ['No animals', 'Keine Tiere'],
+  noAnimalsHint: [
+    'Add animals to the group to see what each one gets.',
+    'Füge der Gruppe Tiere hinzu, um zu sehen, was jedes bekommt.',
+  ],
+  nutrient: {
+    proteinG: ['Protein', 'Rohprotein'],
+    fatG: ['Fat', 'Rohfett'],
+    fibreG: ['Fibre', 'Rohfaser'],
+    energyKcal: ['Energy', 'Energie'],
+  },
+  unknown: ['unknown', 'unbekannt'],
+  atLeast: ['at least {{amount}}', 'mindestens {{amount}}'],
+  lacking: ['No value for {{feeds}}', 'Kein Wert für {{feeds}}'],
+  ofTarget: ['{{percent}} % of {{target}}', '{{percent}} % von {{target}}'],
+  verdict: {
+    low: ['Too little', 'Zu wenig'],
+    met: ['Target met', 'Ziel erreicht'],
+    high: ['Too much', 'Zu viel'],
+    uncertain: ['Values missing', 'Werte fehlen'],
+  },
+  markHint: [
+    'The line marks 100 %. Energy may be 10 % off; the other targets are minimums.',
+    'Der Strich markiert 100 %. Die Energie darf 10 % abweichen; die anderen Ziele sind Mindestwerte.',
+  ],
+  noTargets: [
+    'Set targets to see how the ration compares.',
+    'Lege Zielwerte fest, um die Ration damit zu vergleichen.',
+  ],
+  showShares: ['Show each feed’s share', 'Anteile je Futter zeigen'],
+  hideShares: ['Hide each feed’s share', 'Anteile je Futter ausblenden'],
+  targets: ['Daily targets', 'Zielwerte pro Tag'],
+  setTargets: ['Set targets', 'Zielwerte festlegen'],
+  targetsHint: [
+    'For one animal and one day. A blank has no target.',
+    'Für ein Tier und einen Tag. Ein leeres Feld hat keinen Zielwert.',
+  ],
+} satisfies Phrases;

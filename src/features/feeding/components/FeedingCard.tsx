@@ -1,5 +1,24 @@
-import type { Subject } from '@/hooks/routing';
+import { SummaryCard } from '@/components/common/Card';
+import { type Subject, useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
 
-export function FeedingCard(_: Subject) {
-  return null;
+import { feedName, servingText } from '../describe';
+import { usePlan } from '../queries';
+
+export function FeedingCard(subject: Subject) {
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const plan = usePlan(subject).data;
+  return (
+    <SummaryCard
+      icon="restaurant-outline"
+      title={format.t('feeding.title')}
+      facts={plan?.portions.slice(0, 4).map((portion) => ({
+        label: feedName(portion.feed, format),
+        value: servingText(portion, format),
+      }))}
+      emptyText={format.t('feeding.emptyTitle')}
+      onPress={() => navigation.navigate('Feeding', subject)}
+    />
+  );
 }

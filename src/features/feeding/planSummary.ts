@@ -1,0 +1,16 @@
+import type { Db } from '@/db/database';
+import type { IsoDate } from '@/domain/dates';
+import type { Format } from '@/i18n/format';
+
+import { feedName, servingText, totalFacts } from './describe';
+import { loadPlan } from './queries';
+
+/** An animal's plan as ready text, for its report. */
+export async function feedingSummary(db: Db, animalId: string, today: IsoDate, format: Format) {
+  const plan = await loadPlan(db, { animalId }, today);
+  if (!plan) return { items: [], totals: [] };
+  return {
+    items: plan.portions.map((it) => ({ feed: feedName(it.feed, format), amount: servingText(it, format) })),
+    totals: totalFacts(plan, format),
+  };
+}

@@ -1,0 +1,89 @@
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { Blank, Loaded } from '@/components/common/States';
+import { Heading } from '@/components/common/Txt';
+import { ScrollPage } from '@/components/layout/Page';
+import { joinParts } from '@/domain/text';
+import { SubjectTitle } from '@/features/animals/components/SubjectTitle';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
+
+import { NutrientTotals } from '../components/NutrientTotals';
+import { feedName, servingText } from '../describe';
+import { type Plan, usePlan } from '../queries';
+
+export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
+  const format = useFormat();
+  const { t } = format;
+  const navigation = useAppNavigation();
+  const subject = animalId ? { animalId } : { groupId };
+  const add = { label: t('feeding.addItem'), onPress: () => navigation.navigate('RationForm', subject) };
+
+  function row(portion: Plan['portions'][number], head: number) {
+    const { item, feed, grams } = portion;
+    const fromGroup = animalId ? item.groupId : null;
+    const daily = t('feeding.daily', { amount: format.amount(grams / 1000, 'mass') });
+    return (
+      <ListRow
+        key={item.id}
+        title={feedName(feed, format)}
+        caption={joinParts(servingText(portion, format), fromGroup && t('feeding.fromGroup'))}
+        value={head > 0 ? daily : null}
+        onPress={() =>
+          fromGroup
+            ? navigation.push('Feeding', { groupId: fromGroup })
+            : navigation.navigate('RationForm', { ...subject, itemId: item.id })
+        }
+      />
+    );
+  }
+
+  return (
+    <ScrollPage title={<SubjectTitle {...subject} section={t('feeding.title')} />}>
+      <Loaded query={usePlan(subject)}>
+        {(plan) =>
+          plan.portions.length === 0 ? (
+            <Blank
+              icon="restaurant-outline"
+              title={t('feeding.emptyTitle')}
+              hint={t('feeding.emptyHint')}
+              action={add}
+            />
+          ) : (
+            <>
+              {plan.head === 0 ? (
+                <Notice title={t('feeding.noAnimals')} text={t('feeding.noAnimalsHint')} />
+              ) : (
+                <Card
+                  title={
+                    animalId
+                      ? t('feeding.totals')
+                      : t('feeding.totalsPerHead', { head: format.number(plan.head) })
+                  }
+                >
+                  <NutrientTotals plan={plan} />
+                </Card>
+              )}
+              <Button
+                look="outline"
+                icon="flag-outline"
+                label={t('feeding.setTargets')}
+                onPress={() => navigation.navigate('TargetForm', subject)}
+              />
+              <Heading>{t('feeding.ration')}</Heading>
+              {plan.portions.map((portion) => row(portion, plan.head))}
+              <Button icon="add" {...add} />
+            </>
+          )
+        }
+      </Loaded>
+      <ListRow
+        icon="library-outline"
+        title={t('feeding.library')}
+        onPress={() => navigation.navigate('FeedLibrary')}
+      />
+    </ScrollPage>
+  );
+}
