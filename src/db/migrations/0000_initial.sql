@@ -99,6 +99,7 @@ CREATE TABLE `rationItem` (
 	`amount` real NOT NULL,
 	`unit` text NOT NULL,
 	`timesPerDay` integer NOT NULL,
+	`isShared` integer DEFAULT false NOT NULL,
 	`startDate` text NOT NULL,
 	`endDate` text
 );
