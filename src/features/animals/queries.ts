@@ -2,7 +2,7 @@ import { and, eq, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 import { findRecord } from '@/db/find';
-import { containing, linked, live, type Page } from '@/db/sql';
+import { among, containing, linked, live, type Page } from '@/db/sql';
 import { animals } from '@/db/tables/animals';
 import { photos } from '@/db/tables/photos';
 import type { Species } from '@/domain/species';
@@ -20,6 +20,7 @@ export interface AnimalFilter {
   notSex?: Sex;
   notId?: string;
   notGroupId?: string;
+  ids?: string[];
 }
 
 const PRESENCE = { present: isNull(animals.leftOn), departed: isNotNull(animals.leftOn), any: undefined };
@@ -34,6 +35,7 @@ export const matchingAnimals = (filter: AnimalFilter): SQL =>
     filter.notSex ? ne(animals.sex, filter.notSex) : undefined,
     filter.notId ? ne(animals.id, filter.notId) : undefined,
     filter.notGroupId ? sql`${animals.groupId} is not ${filter.notGroupId}` : undefined,
+    filter.ids && among(animals.id, filter.ids),
     containing(animals.searchText, filter.search),
   )!;
 

@@ -1,4 +1,4 @@
-import { and, count, eq, gt } from 'drizzle-orm';
+import { and, count, eq, gt, sql } from 'drizzle-orm';
 
 import { findRecord, rowsById } from '@/db/find';
 import { among, live } from '@/db/sql';
@@ -7,6 +7,7 @@ import { groupMoves, groups } from '@/db/tables/groups';
 import type { Writer } from '@/db/writer';
 import type { IsoDate } from '@/domain/dates';
 import { InvalidInput } from '@/domain/problems';
+import type { Patch } from '@/domain/records';
 import { MAX_BULK_ANIMALS } from '@/domain/records/fields';
 import { tagRange } from '@/domain/tagRange';
 import { matchKey } from '@/domain/text';
@@ -63,6 +64,39 @@ export async function moveAnimals(
     moving.map((animalId) => ({ animalId, groupId, date })),
   );
   return moving.length;
+}
+
+async function presentAmong(writer: Writer, ids: string[]): Promise<string[]> {
+  refuseTooMany(ids.length);
+  return matchingIds(writer.db, { ids });
+}
+
+export async function setStatus(
+  writer: Writer,
+  ids: string[],
+  fields: Pick<Patch<'vitalReading'>, 'status' | 'date'>,
+) {
+  const readings = (await presentAmong(writer, ids)).map((animalId) => ({ ...fields, animalId }));
+  return (await writer.saveAll('vitalReading', readings)).length;
+}
+
+export async function markAsLeft(
+  writer: Writer,
+  ids: string[],
+  fields: Pick<Patch<'animal'>, 'leftOn' | 'leftReason'>,
+) {
+  const patches = (await presentAmong(writer, ids)).map((id) => ({ ...fields, id }));
+  return (await writer.saveAll('animal', patches)).length;
+}
+
+/** Adds or takes away unnamed head. A backdated loss must leave enough for the losses after it. */
+export async function changeHeadCount(writer: Writer, fields: Patch<'headChange'>): Promise<void> {
+  const { groupId, date, change } = await writer.save('headChange', fields);
+  const short = await writer.db.values(sql`
+    select 1 from (
+      select date, sum(change) over (order by date) as head from headChange where deleted = 0 and groupId = ${groupId})
+    where date >= ${date} and head < 0`);
+  if (change < 0 && short.length > 0) throw refusal('change', i18n.t('groups.belowZero'));
 }
 
 interface RangeInput {

@@ -4,7 +4,7 @@ import type { Db } from '@/db/database';
 import { currentMembers } from '@/db/membership';
 import { live, type Page } from '@/db/sql';
 import { animals } from '@/db/tables/animals';
-import { groupMoves, groups } from '@/db/tables/groups';
+import { groupMoves, groups, headChanges } from '@/db/tables/groups';
 import type { IsoDate } from '@/domain/dates';
 import { type AnimalFilter, matchingAnimals, selectCards } from '@/features/animals/queries';
 
@@ -79,3 +79,11 @@ export const listStays = (db: Db, animalId: string) =>
     .innerJoin(groups, eq(groups.id, groupMoves.groupId))
     .where(and(live(groupMoves), eq(groupMoves.animalId, animalId)))
     .orderBy(desc(groupMoves.date), desc(groupMoves.createdAt));
+
+export const latestHeadChanges = (db: Db, groupId: string) =>
+  db
+    .select()
+    .from(headChanges)
+    .where(and(live(headChanges), eq(headChanges.groupId, groupId)))
+    .orderBy(desc(headChanges.date), desc(headChanges.createdAt))
+    .limit(10);

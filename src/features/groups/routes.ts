@@ -9,5 +9,10 @@ export const groupRoutes = {
   GroupDetail: pageRoute<OfGroup>('groups/:groupId'),
   GroupMembers: pageRoute<OfGroup>('groups/:groupId/members'),
   GroupPick: pageRoute<OfGroup>('groups/:groupId/pick'),
+  GroupSelect: pageRoute<OfGroup>('groups/:groupId/select'),
+  GroupHeadCount: sheetRoute<OfGroup>('groups/:groupId/head-count'),
+  BulkMove: sheetRoute<OfGroup>('groups/:groupId/move'),
+  BulkStatus: sheetRoute('selection/status'),
+  BulkLeave: sheetRoute('selection/leave'),
   GroupTagRange: sheetRoute<OfGroup>('groups/:groupId/tag-range'),
 };

@@ -28,6 +28,7 @@ export function healthValues(event: Stored<'healthEvent'> | null, today: IsoDate
     vet: event?.vet ?? '',
     supplier: event?.supplier ?? '',
     receiptNo: event?.receiptNo ?? '',
+    untickedIds: [] as string[],
   };
 }
 

@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
-import { containing, live, type Page } from '@/db/sql';
+import { among, containing, live, type Page } from '@/db/sql';
 import { groups } from '@/db/tables/groups';
 import { healthEvents } from '@/db/tables/health';
 import { healthLinks } from '@/db/tables/links';
@@ -62,6 +62,25 @@ export async function careOn(db: Db, animalId: string, day: IsoDate) {
     withdrawals: withdrawalsOn(day, events),
   };
 }
+
+/** What any of these animals may not supply on that day. */
+export async function withdrawalsAmong(db: Db, animalIds: string[], day: IsoDate) {
+  const events = await linkedEvents(db)
+    .where(and(among(healthLinks.animalId, animalIds), gte(healthLinks.relevantUntil, day)))
+    .groupBy(healthEvents.id);
+  return withdrawalsOn(day, events);
+}
+
+/** The entries made for a group, newest first. */
+export const listGroupEvents = (db: Db, groupId: string, { limit, offset }: Page) =>
+  db
+    .select({ ...shownColumns, groupName: groups.name })
+    .from(healthEvents)
+    .leftJoin(groups, eq(groups.id, healthEvents.groupId))
+    .where(and(live(healthEvents), eq(healthEvents.groupId, groupId)))
+    .orderBy(desc(healthEvents.date), desc(healthEvents.createdAt))
+    .limit(limit)
+    .offset(offset);
 
 const SUGGESTIONS = 6;
 

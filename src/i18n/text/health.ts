@@ -48,6 +48,10 @@ export const health = {
   currentMedication: ['Current medication', 'Aktuelle Medikamente'],
   ofGroup: ['Group: {{name}}', 'Gruppe: {{name}}'],
   groupEntry: ['Group entry', 'Gruppeneintrag'],
+  changesAll: [
+    'Changing or deleting it affects every animal it applies to.',
+    'Ändern oder Löschen gilt für alle Tiere dieses Eintrags.',
+  ],
   keepTitle: ['Delete this medicine record?', 'Diesen Arzneimittelnachweis löschen?'],
   keepHint: [
     'In the EU, medicine records of food-producing animals must be kept for five years.',

@@ -2,31 +2,22 @@ import { Txt } from '@/components/common/Txt';
 import { optionsOf } from '@/components/form/Choices';
 import { ChoiceField, DateField } from '@/components/form/Fields';
 import { FormSheet } from '@/components/form/FormShells';
-import { appDatabase } from '@/db/appDatabase';
 import { LEAVING_REASONS, type LeavingReason } from '@/domain/vocabulary';
-import { withdrawalText } from '@/features/health/describe';
-import { careOn } from '@/features/health/queries';
+import { confirmLeaving } from '@/features/health/confirmLeaving';
 import { showUndo } from '@/hooks/actions';
-import { confirmDanger } from '@/hooks/feedback';
 import { useEntryForm } from '@/hooks/form/useEntryForm';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
 import { useToday } from '@/hooks/useToday';
-import { useFormat } from '@/i18n/locale';
+import { useText } from '@/i18n/locale';
 
 export function LeaveSheet({ animalId }: ScreenProps<'AnimalLeave'>) {
-  const format = useFormat();
-  const { t } = format;
+  const t = useText();
   const navigation = useAppNavigation();
   const form = useEntryForm({
     draftKey: `leave:${animalId}`,
     initial: { leftReason: null as LeavingReason | null, leftOn: useToday() },
     read: (_values, reader) => ({ leftReason: reader.required('leftReason'), leftOn: reader.date('leftOn') }),
-    async confirm({ leftReason, leftOn }) {
-      const { withdrawals } = await careOn(appDatabase().db, animalId, leftOn);
-      if (leftReason === 'died' || withdrawals.length === 0) return true;
-      const message = withdrawals.map((withdrawal) => withdrawalText(withdrawal, format)).join('\n');
-      return confirmDanger({ title: t('animals.stillBlocked'), message, label: t('animals.saveAnyway') });
-    },
+    confirm: (fields) => confirmLeaving([animalId], fields),
     save: (writer, fields) => writer.save('animal', { id: animalId, ...fields }),
     onSaved(written) {
       navigation.goBack();

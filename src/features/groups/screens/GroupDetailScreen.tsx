@@ -14,6 +14,7 @@ import { sum } from '@/domain/numbers';
 import { joinParts } from '@/domain/text';
 import { HEALTH_STATUSES, SEXES } from '@/domain/vocabulary';
 import { FeedingCard } from '@/features/feeding/components/FeedingCard';
+import { listGroupEvents } from '@/features/health/queries';
 import { ProductionCard } from '@/features/production/components/ProductionCard';
 import { perform } from '@/hooks/actions';
 import { confirmDanger } from '@/hooks/feedback';
@@ -51,6 +52,9 @@ function Detail({ group, tally, unnamed }: NonNullable<Awaited<ReturnType<typeof
   const { t, number, date, taxon } = useFormat();
   const navigation = useAppNavigation();
   const groupId = group.id;
+  const events = useLiveQuery(['latestGroupHealth', groupId], (db) =>
+    listGroupEvents(db, groupId, { limit: 3, offset: 0 }),
+  ).data;
   const headOf = (rows: typeof tally) => sum(rows.map(({ head }) => head));
   const blocked = sum(tally.map((row) => row.blocked));
   const through = distinct(tally.map((row) => row.through))
@@ -84,7 +88,7 @@ function Detail({ group, tally, unnamed }: NonNullable<Awaited<ReturnType<typeof
       <Headline
         label={taxon(group)}
         figure={t('groups.animals', { count: headOf(tally) + unnamed })}
-        caption={joinParts(...sexes)}
+        caption={joinParts(...sexes, unnamed > 0 && `${t('groups.unnamed')} ${number(unnamed)}`)}
       />
       {blocked > 0 && through && (
         <Notice
@@ -94,6 +98,20 @@ function Detail({ group, tally, unnamed }: NonNullable<Awaited<ReturnType<typeof
           text={t('groups.animals', { count: blocked })}
         />
       )}
+      <Line wrap>
+        <Button
+          {...pill}
+          icon="medkit-outline"
+          label={t('groups.treat')}
+          onPress={() => navigation.navigate('HealthForm', { groupId })}
+        />
+        <Button
+          {...pill}
+          icon="checkmark-done"
+          label={t('groups.select')}
+          onPress={() => navigation.navigate('GroupSelect', { groupId })}
+        />
+      </Line>
       <SummaryCard
         icon="paw-outline"
         title={t('groups.members')}
@@ -101,8 +119,24 @@ function Detail({ group, tally, unnamed }: NonNullable<Awaited<ReturnType<typeof
         emptyText={t('groups.noMembers')}
         onPress={() => navigation.navigate('GroupMembers', { groupId })}
       />
+      <SummaryCard
+        icon="medkit-outline"
+        title={t('health.title')}
+        facts={events?.map((event) => ({
+          label: event.title,
+          value: event.nextDue ? t('health.dueOn', { date: date(event.nextDue) }) : date(event.date),
+        }))}
+        emptyText={t('health.emptyTitle')}
+        onPress={() => navigation.navigate('GroupHealth', { groupId })}
+      />
       <Card title={t('groups.fill')}>
         <Line wrap>
+          <Button
+            {...pill}
+            icon="calculator-outline"
+            label={t('groups.unnamed')}
+            onPress={() => navigation.navigate('GroupHeadCount', { groupId })}
+          />
           <Button
             {...pill}
             icon="pricetags-outline"

@@ -1,12 +1,15 @@
 import type { ScreensOf } from '@/hooks/routing';
 
 import type { groupRoutes } from '../routes';
+import { BulkLeaveSheet, BulkMoveSheet, BulkStatusSheet } from './BulkSheets';
 import { GroupDetailScreen } from './GroupDetailScreen';
 import { GroupFormScreen } from './GroupFormScreen';
+import { HeadCountSheet } from './HeadCountSheet';
 import { MembersScreen } from './MembersScreen';
 import { OperationScreen } from './OperationScreen';
 import { OperationSheet } from './OperationSheet';
 import { PickScreen } from './PickScreen';
+import { SelectScreen } from './SelectScreen';
 import { TagRangeSheet } from './TagRangeSheet';
 
 export const groupScreens: ScreensOf<typeof groupRoutes> = {
@@ -16,5 +19,10 @@ export const groupScreens: ScreensOf<typeof groupRoutes> = {
   GroupDetail: () => GroupDetailScreen,
   GroupMembers: () => MembersScreen,
   GroupPick: () => PickScreen,
+  GroupSelect: () => SelectScreen,
+  GroupHeadCount: () => HeadCountSheet,
+  BulkMove: () => BulkMoveSheet,
+  BulkStatus: () => BulkStatusSheet,
+  BulkLeave: () => BulkLeaveSheet,
   GroupTagRange: () => TagRangeSheet,
 };
