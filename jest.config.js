@@ -21,6 +21,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
+  // A worker that rendered the whole app otherwise lingers for minutes after its last test.
+  forceExit: true,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transform: { '\\.svg$': 'jest-expo/src/preset/assetFileTransformer.js' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
