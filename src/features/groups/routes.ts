@@ -14,5 +14,7 @@ export const groupRoutes = {
   BulkMove: sheetRoute<OfGroup>('groups/:groupId/move'),
   BulkStatus: sheetRoute('selection/status'),
   BulkLeave: sheetRoute('selection/leave'),
+  WeighDay: pageRoute<OfGroup>('groups/:groupId/weigh'),
+  GroupGrowth: pageRoute<OfGroup>('groups/:groupId/growth'),
   GroupTagRange: sheetRoute<OfGroup>('groups/:groupId/tag-range'),
 };

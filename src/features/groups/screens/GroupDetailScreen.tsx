@@ -111,6 +111,18 @@ function Detail({ group, tally, unnamed }: NonNullable<Awaited<ReturnType<typeof
           label={t('groups.select')}
           onPress={() => navigation.navigate('GroupSelect', { groupId })}
         />
+        <Button
+          {...pill}
+          icon="scale-outline"
+          label={t('groups.weighDay')}
+          onPress={() => navigation.navigate('WeighDay', { groupId })}
+        />
+        <Button
+          {...pill}
+          icon="trending-up"
+          label={t('groups.growth')}
+          onPress={() => navigation.navigate('GroupGrowth', { groupId })}
+        />
       </Line>
       <SummaryCard
         icon="paw-outline"

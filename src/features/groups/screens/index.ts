@@ -4,6 +4,7 @@ import type { groupRoutes } from '../routes';
 import { BulkLeaveSheet, BulkMoveSheet, BulkStatusSheet } from './BulkSheets';
 import { GroupDetailScreen } from './GroupDetailScreen';
 import { GroupFormScreen } from './GroupFormScreen';
+import { GrowthScreen } from './GrowthScreen';
 import { HeadCountSheet } from './HeadCountSheet';
 import { MembersScreen } from './MembersScreen';
 import { OperationScreen } from './OperationScreen';
@@ -11,6 +12,7 @@ import { OperationSheet } from './OperationSheet';
 import { PickScreen } from './PickScreen';
 import { SelectScreen } from './SelectScreen';
 import { TagRangeSheet } from './TagRangeSheet';
+import { WeighDayScreen } from './WeighDayScreen';
 
 export const groupScreens: ScreensOf<typeof groupRoutes> = {
   Operation: () => OperationScreen,
@@ -24,5 +26,7 @@ export const groupScreens: ScreensOf<typeof groupRoutes> = {
   BulkMove: () => BulkMoveSheet,
   BulkStatus: () => BulkStatusSheet,
   BulkLeave: () => BulkLeaveSheet,
+  WeighDay: () => WeighDayScreen,
+  GroupGrowth: () => GrowthScreen,
   GroupTagRange: () => TagRangeSheet,
 };
