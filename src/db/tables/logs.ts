@@ -1,7 +1,7 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Fields } from '../../domain/records';
-import type { TemperatureUnit } from '../../domain/units';
+import type { Dimension, TemperatureUnit } from '../../domain/units';
 import { idList, liveIndex, sparseIndex, stamped, subject } from './columns';
 
 export const productionEntries = sqliteTable(
@@ -15,6 +15,11 @@ export const productionEntries = sqliteTable(
     quantity: real().notNull(),
     unit: text().$type<Fields<'productionEntry'>['unit']>().notNull(),
     quality: integer(),
+
+    // Derived by rules/logs.
+    dimension: text().$type<Dimension>().notNull(),
+    /** In kg, L or pieces. */
+    baseQuantity: real().notNull(),
   },
   (t) => [sparseIndex('production_group', t.groupId, t.product, t.date, t.createdAt)],
 );

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { READINGS } from '../environment';
+import { PRODUCTS } from '../production';
 import { MASS_UNITS, TEMPERATURE_UNITS, VOLUME_UNITS } from '../units';
 import * as field from './fields';
 
@@ -7,7 +9,7 @@ const productionEntry = z
   .object({
     ...field.subject,
     memberIds: field.memberIds(),
-    product: field.choice(['milk', 'egg', 'wool']),
+    product: field.choice(PRODUCTS),
     date: field.date(),
     quantity: field.positive(),
     unit: field.choice([...VOLUME_UNITS, ...MASS_UNITS, 'pcs']),
@@ -15,18 +17,26 @@ const productionEntry = z
   })
   .check(field.hasOneSubject);
 
-const environmentReading = z.object({
-  operationId: field.id(),
-  enclosure: field.text(),
-  date: field.wallTime(),
-  waterPh: field.optional(field.between(0, 14)),
-  waterTemp: field.optional(field.between(-100, 250)),
-  ammoniaPpm: field.optional(field.between(0, 10_000)),
-  airTemp: field.optional(field.between(-100, 250)),
-  temperatureUnit: z._default(field.choice(TEMPERATURE_UNITS), 'C'),
-  humidityPct: field.optional(field.between(0, 100)),
-  notes: field.notes(),
-});
+const environmentReading = z
+  .object({
+    operationId: field.id(),
+    enclosure: field.text(),
+    date: field.wallTime(),
+    waterPh: field.optional(field.between(0, 14)),
+    waterTemp: field.optional(field.between(-100, 250)),
+    ammoniaPpm: field.optional(field.between(0, 10_000)),
+    airTemp: field.optional(field.between(-100, 250)),
+    temperatureUnit: z._default(field.choice(TEMPERATURE_UNITS), 'C'),
+    humidityPct: field.optional(field.between(0, 100)),
+    notes: field.notes(),
+  })
+  .check(
+    field.rule(
+      'waterPh',
+      'needsReading',
+      (reading) => reading.notes !== null || READINGS.some((name) => reading[name] !== null),
+    ),
+  );
 
 export const logKinds = {
   productionEntry: field.recordKind(productionEntry, ['date']),

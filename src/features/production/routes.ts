@@ -1,1 +1,7 @@
-export const productionRoutes = {};
+import type { Product } from '@/domain/production';
+import { pageRoute, sheetRoute, type Subject } from '@/hooks/routing';
+
+export const productionRoutes = {
+  Production: pageRoute<Subject>('production'),
+  ProductionEntry: sheetRoute<Subject & { product: Product; entryId?: string }>('production/:product/entry'),
+};

@@ -1,3 +1,32 @@
-export function EnvironmentCard(_: { operationId: string }) {
-  return null;
+import { SummaryCard } from '@/components/common/Card';
+import { joinParts } from '@/domain/text';
+import { useLiveQuery, useRecord } from '@/hooks/queries';
+import { useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
+
+import { flagTexts } from '../describe';
+import { listReadings } from '../queries';
+
+export function EnvironmentCard({ operationId }: { operationId: string }) {
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const operation = useRecord('operation', operationId).data ?? undefined;
+  const latest = useLiveQuery(['latestReadings', operationId], (db) =>
+    listReadings(db, operationId, { limit: 3, offset: 0 }),
+  ).data;
+  return (
+    <SummaryCard
+      icon="thermometer-outline"
+      title={format.t('environment.title')}
+      facts={
+        operation &&
+        latest?.map((reading) => ({
+          label: joinParts(reading.enclosure, ...flagTexts(reading, operation, format)),
+          value: format.date(reading.date),
+        }))
+      }
+      emptyText={format.t('environment.emptyTitle')}
+      onPress={() => navigation.navigate('EnvironmentLog', { operationId })}
+    />
+  );
 }

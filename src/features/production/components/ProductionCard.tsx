@@ -1,5 +1,21 @@
-import type { Subject } from '@/hooks/routing';
+import { SummaryCard } from '@/components/common/Card';
+import { type Subject, useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
 
-export function ProductionCard(_: Subject) {
-  return null;
+import { totalsText } from '../summary';
+import { useTotals } from '../useTotals';
+
+export function ProductionCard(subject: Subject) {
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const totals = useTotals(subject).data;
+  return (
+    <SummaryCard
+      icon="egg-outline"
+      title={format.t('production.title')}
+      facts={totals && totalsText(totals, subject, format)}
+      emptyText={format.t('production.emptyTitle')}
+      onPress={() => navigation.navigate('Production', subject)}
+    />
+  );
 }

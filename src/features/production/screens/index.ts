@@ -1,5 +1,10 @@
 import type { ScreensOf } from '@/hooks/routing';
 
 import type { productionRoutes } from '../routes';
+import { ProductionScreen } from './ProductionScreen';
+import { ProductionSheet } from './ProductionSheet';
 
-export const productionScreens: ScreensOf<typeof productionRoutes> = {};
+export const productionScreens: ScreensOf<typeof productionRoutes> = {
+  Production: () => ProductionScreen,
+  ProductionEntry: () => ProductionSheet,
+};

@@ -1,0 +1,68 @@
+import { Badge } from '@/components/common/Badge';
+import { ListRow } from '@/components/common/ListRow';
+import { Blank } from '@/components/common/States';
+import { AwaitPage, Page } from '@/components/layout/Page';
+import { PagedList } from '@/components/layout/PagedList';
+import { RANGE_LIMITS } from '@/domain/environment';
+import { recordOf } from '@/domain/recordOf';
+import { joinParts } from '@/domain/text';
+import { usePagedQuery, useRecord } from '@/hooks/queries';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
+import { useFormat } from '@/i18n/locale';
+
+import { flagTexts, valuesText } from '../describe';
+import { listReadings } from '../queries';
+
+export function EnvironmentScreen({ operationId }: ScreenProps<'EnvironmentLog'>) {
+  const format = useFormat();
+  const { t } = format;
+  const navigation = useAppNavigation();
+  const list = usePagedQuery(['readings', operationId], (db, page) => listReadings(db, operationId, page));
+  const open = (readingId?: string) => navigation.navigate('EnvironmentReading', { operationId, readingId });
+  const add = { label: t('environment.add'), onPress: () => open() };
+
+  return (
+    <AwaitPage query={useRecord('operation', operationId)} title={t('environment.title')}>
+      {(operation) => (
+        <Page title={t('environment.title')} action={{ icon: 'add', ...add }}>
+          <PagedList
+            query={list}
+            header={
+              <ListRow
+                icon="options-outline"
+                title={joinParts(t('environment.ranges'), format.operationName(operation))}
+                caption={t(
+                  'environment.rangesText',
+                  recordOf(RANGE_LIMITS, (name) => format.number(operation[name], 3)),
+                )}
+                onPress={() => navigation.navigate('EnvironmentRanges', { operationId })}
+              />
+            }
+            empty={
+              <Blank
+                icon="thermometer-outline"
+                title={t('environment.emptyTitle')}
+                hint={t('environment.emptyHint')}
+                action={add}
+              />
+            }
+            renderRow={(reading) => {
+              const flags = flagTexts(reading, operation, format);
+              return (
+                <ListRow
+                  title={joinParts(reading.enclosure, format.dateTime(reading.date))}
+                  caption={joinParts(valuesText(reading, format), reading.notes?.slice(0, 200))}
+                  badges={
+                    flags.length > 0 &&
+                    flags.map((flag) => <Badge key={flag} tone="danger" icon="alert-circle" label={flag} />)
+                  }
+                  onPress={() => open(reading.id)}
+                />
+              );
+            }}
+          />
+        </Page>
+      )}
+    </AwaitPage>
+  );
+}

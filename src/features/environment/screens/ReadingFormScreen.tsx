@@ -1,0 +1,94 @@
+import { useState } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { FieldRow } from '@/components/form/FieldFrame';
+import { DateField, NumberField, TextField } from '@/components/form/Fields';
+import { FormPage } from '@/components/form/FormShells';
+import { AwaitPage } from '@/components/layout/Page';
+import type { Db } from '@/db/database';
+import { findRecord } from '@/db/find';
+import { dateOf, toWallTime } from '@/domain/dates';
+import { READINGS } from '@/domain/environment';
+import { recordOf } from '@/domain/recordOf';
+import { deleteWithUndo } from '@/hooks/actions';
+import { useEntryForm } from '@/hooks/form/useEntryForm';
+import { useSnapshot } from '@/hooks/queries';
+import type { ScreenProps } from '@/hooks/routing';
+import { useFormat, useText } from '@/i18n/locale';
+
+import { isTemperature } from '../describe';
+import { listReadings } from '../queries';
+
+type Params = ScreenProps<'EnvironmentReading'>;
+
+async function load(db: Db, { operationId, readingId }: Params) {
+  const operation = await findRecord(db, 'operation', operationId);
+  const reading = await findRecord(db, 'environmentReading', readingId);
+  const [last] = await listReadings(db, operationId, { limit: 1, offset: 0 });
+  return operation && (reading || !readingId) ? { operationId, reading, last } : null;
+}
+
+export function ReadingFormScreen(params: Params) {
+  const t = useText();
+  return (
+    <AwaitPage
+      query={useSnapshot(['readingForm', params], (db) => load(db, params))}
+      title={t('environment.reading')}
+    >
+      {(data) => <Editor {...data} />}
+    </AwaitPage>
+  );
+}
+
+function Editor({ operationId, reading, last }: NonNullable<Awaited<ReturnType<typeof load>>>) {
+  const { t, input, temperatureUnit } = useFormat();
+  const [when] = useState(() => reading?.date ?? toWallTime(Date.now()));
+  const form = useEntryForm({
+    draftKey: `environment:${reading?.id ?? operationId}`,
+    initial: {
+      ...recordOf(READINGS, (name) => input(reading?.[name])),
+      enclosure: (reading ?? last)?.enclosure ?? '',
+      date: dateOf(when),
+      time: when.slice(11),
+      temperatureUnit: reading?.temperatureUnit ?? temperatureUnit,
+      notes: reading?.notes ?? '',
+    },
+    read: (values, reader) => ({
+      ...values,
+      ...recordOf(READINGS, (name) => reader.optionalNumber(name)),
+      date: reader.wallTime('date', 'time'),
+    }),
+    save: (writer, fields) => writer.save('environmentReading', { ...fields, id: reading?.id, operationId }),
+  });
+
+  return (
+    <FormPage
+      form={form}
+      title={t('environment.reading')}
+      onDelete={reading ? () => deleteWithUndo('environmentReading', reading.id) : undefined}
+    >
+      <Card look="grey">
+        <TextField form={form} name="enclosure" label={t('environment.enclosure')} />
+        <FieldRow>
+          <DateField form={form} name="date" label={t('common.date')} />
+          <DateField form={form} name="time" mode="time" label={t('common.time')} />
+        </FieldRow>
+      </Card>
+      <Card look="grey">
+        <FieldRow minWidth={140}>
+          {READINGS.map((name) => (
+            <NumberField
+              key={name}
+              form={form}
+              name={name}
+              label={t(`environment.field.${name}`)}
+              signed={isTemperature(name)}
+              trailing={isTemperature(name) ? t(`units.${form.values.temperatureUnit}`) : undefined}
+            />
+          ))}
+        </FieldRow>
+        <TextField form={form} name="notes" label={t('environment.notes')} multiline />
+      </Card>
+    </FormPage>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { type ChartRange, rangeStart, RangeToggle } from '@/components/charts/RangeToggle';
+import { TimeChart } from '@/components/charts/TimeChart';
+import { Card } from '@/components/common/Card';
+import { Loaded } from '@/components/common/States';
+import type { Product } from '@/domain/production';
+import { displayUnit, fromBase } from '@/domain/units';
+import { useLiveQuery } from '@/hooks/queries';
+import type { Subject } from '@/hooks/routing';
+import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/i18n/locale';
+
+import { type ListedEntry, productionCurve } from '../queries';
+
+interface Props {
+  subject: Subject;
+  product: Product;
+  /** Entries are charted that can be added to this one: in its dimension, and a group's or an animal's own. */
+  latest: ListedEntry;
+}
+
+export function ProductionChart({ subject, product, latest }: Props) {
+  const { t, units } = useFormat();
+  const [range, setRange] = useState<ChartRange>('quarter');
+  const { dimension, baseQuantity, groupId } = latest;
+  const filter = { product, dimension, ofGroup: groupId !== null, from: rangeStart(range, useToday()) };
+  const curve = useLiveQuery(['productionCurve', subject, filter], (db) =>
+    productionCurve(db, subject, filter),
+  );
+  const unit = displayUnit(baseQuantity, dimension, units);
+  return (
+    <Card>
+      <RangeToggle value={range} onChange={setRange} />
+      <Loaded query={curve}>
+        {({ points, count }) => (
+          <TimeChart
+            title={t(groupId ? 'production.groupPerDay' : 'production.perDay')}
+            unit={t(`units.${unit}`)}
+            count={count}
+            points={points.map(({ x, y }) => ({ x, y: fromBase(y, unit) }))}
+          />
+        )}
+      </Loaded>
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { openTestDatabase, saveOne } from '@test/database';
+
+import { write } from '@/db/write';
+import { toLocalDate } from '@/domain/dates';
+import type { Patch } from '@/domain/records';
+import { FIRST_OPERATION_ID } from '@/domain/vocabulary';
+import { createFormat } from '@/i18n/format';
+
+import { saveProduction } from './commands';
+import { listProduction, productionCurve, productionTotals } from './queries';
+import { productionSummary } from './summary';
+
+const TODAY = '2027-03-31';
+const PAGE = { limit: 30, offset: 0 };
+const format = createFormat({ language: 'en', tag: 'en-GB', units: 'metric' });
+
+async function start() {
+  const database = await openTestDatabase({ now: () => toLocalDate(TODAY).getTime() });
+  const { id: animalId } = await saveOne(database, 'animal', { name: 'Berta', species: 'ungulate' });
+  const log = (patch: Patch<'productionEntry'> & { date: string }) =>
+    write(database, (writer) => saveProduction(writer, patch));
+  return { database, db: database.db, animalId, log };
+}
+
+it('totals today and the 29 days before, per dimension', async () => {
+  const { db, animalId, log } = await start();
+  expect(await productionSummary(db, animalId, TODAY, format)).toEqual([]);
+  for (const [quantity, unit, date] of [
+    [10, 'L', '2027-03-02'],
+    [500, 'mL', TODAY],
+    [1, 'gal', TODAY],
+    [2, 'kg', TODAY],
+    [9, 'L', '2027-03-01'],
+  ] as const) {
+    await log({ animalId, product: 'milk', quantity, unit, date });
+  }
+  expect(await productionSummary(db, animalId, TODAY, format)).toEqual([
+    { label: 'Milk, last 30 days', value: '14.29 L · 2 kg' },
+  ]);
+  const filter = { product: 'milk', dimension: 'volume', ofGroup: false, from: null } as const;
+  const { points } = await productionCurve(db, { animalId }, filter);
+  expect(points.map(({ y }) => y.toFixed(2))).toEqual(['9.00', '10.00', '4.29']);
+});
+
+it('counts 50 eggs from 60 hens as 50, and shows them as the group’s for each hen', async () => {
+  const { database, db, log } = await start();
+  const flock = { name: 'Hens', species: 'bird', operationId: FIRST_OPERATION_ID } as const;
+  const { id: groupId } = await saveOne(database, 'group', flock);
+  for (let hen = 0; hen < 60; hen++) {
+    await saveOne(database, 'animal', { id: `hen${hen}`, name: `Hen ${hen}`, species: 'bird' });
+    await saveOne(database, 'groupMove', { animalId: `hen${hen}`, groupId, date: '2027-03-01' });
+  }
+  await log({ groupId, product: 'egg', quantity: 50, unit: 'pcs', date: TODAY });
+  expect(await productionTotals(db, { groupId }, TODAY)).toMatchObject([{ sums: [{ amount: 50 }] }]);
+  expect(await listProduction(db, { animalId: 'hen59' }, 'egg', PAGE)).toMatchObject([{ groupName: 'Hens' }]);
+  expect(await productionSummary(db, 'hen7', TODAY, format)).toEqual([
+    { label: 'Eggs of the group, last 30 days', value: '50 pcs' },
+  ]);
+
+  const treatment = { type: 'deworming', title: 'Wormer', date: TODAY, withdrawalEggDays: 3 } as const;
+  await saveOne(database, 'healthEvent', { ...treatment, groupId });
+  expect(await listProduction(db, { groupId }, 'egg', PAGE)).toMatchObject([{ isInWithdrawal: true }]);
+});
+
+it('marks milk from the first dose through the last day of its own withdrawal', async () => {
+  const { database, db, animalId, log } = await start();
+  const treatment = { type: 'medication', title: 'Penicillin', date: '2027-03-01' } as const;
+  await saveOne(database, 'healthEvent', {
+    ...treatment,
+    animalId,
+    withdrawalMilkDays: 6,
+    withdrawalMeatDays: 20,
+  });
+  for (const date of ['2027-02-28', '2027-03-01', '2027-03-07', '2027-03-08']) {
+    await log({ animalId, product: 'milk', quantity: 20, unit: 'L', date });
+  }
+  const listed = await listProduction(db, { animalId }, 'milk', PAGE);
+  expect(listed.filter((entry) => entry.isInWithdrawal).map(({ date }) => date)).toEqual([
+    '2027-03-07',
+    '2027-03-01',
+  ]);
+});

@@ -1,0 +1,106 @@
+import { optionsOf } from '@/components/form/Choices';
+import { ChoiceField, DateField, NumberField } from '@/components/form/Fields';
+import { FormSheet } from '@/components/form/FormShells';
+import { AwaitSheet } from '@/components/modal/Sheet';
+import type { Db } from '@/db/database';
+import { findRecord } from '@/db/find';
+import { distinct } from '@/domain/lists';
+import { PRODUCT_DIMENSIONS } from '@/domain/production';
+import { joinParts } from '@/domain/text';
+import { SYSTEM_UNITS } from '@/domain/units';
+import { MembersField } from '@/features/groups/components/MembersField';
+import { deleteWithUndo } from '@/hooks/actions';
+import { useEntryForm } from '@/hooks/form/useEntryForm';
+import { useSnapshot } from '@/hooks/queries';
+import type { ScreenProps } from '@/hooks/routing';
+import { useToday } from '@/hooks/useToday';
+import { useFormat, useText } from '@/i18n/locale';
+
+import { saveProduction } from '../commands';
+import { listProduction } from '../queries';
+
+type Params = ScreenProps<'ProductionEntry'>;
+
+async function load(db: Db, params: Params) {
+  const entry = await findRecord(db, 'productionEntry', params.entryId);
+  const { animalId, groupId, product } = entry ?? params;
+  const owner = (await findRecord(db, 'animal', animalId)) ?? (await findRecord(db, 'group', groupId));
+  if (!entry && (params.entryId || !owner)) return null;
+  const [last] = await listProduction(db, params, product, { limit: 1, offset: 0 });
+  return { entry, animalId, groupId, product, ownerName: owner?.name, lastUnit: last?.unit };
+}
+
+export function ProductionSheet(params: Params) {
+  const t = useText();
+  return (
+    <AwaitSheet
+      query={useSnapshot(['productionEntry', params], (db) => load(db, params))}
+      title={t('production.title')}
+    >
+      {(data) => <Editor {...data} />}
+    </AwaitSheet>
+  );
+}
+
+function Editor(props: NonNullable<Awaited<ReturnType<typeof load>>>) {
+  const { entry, animalId, groupId, product, ownerName, lastUnit } = props;
+  const { t, input, units } = useFormat();
+  const today = useToday();
+  const offered = PRODUCT_DIMENSIONS[product].flatMap((dimension) =>
+    [...SYSTEM_UNITS[units][dimension]].reverse(),
+  );
+  const form = useEntryForm({
+    draftKey: `production:${entry?.id ?? `${animalId ?? groupId}:${product}`}`,
+    initial: {
+      quantity: input(entry?.quantity),
+      unit: entry?.unit ?? offered.find((unit) => unit === lastUnit) ?? offered[0]!,
+      quality: entry?.quality ?? null,
+      date: entry?.date ?? today,
+      untickedIds: [] as string[],
+    },
+    read: (values, reader) => ({ ...values, quantity: reader.number('quantity'), date: reader.date('date') }),
+    save: (writer, { untickedIds, ...fields }) =>
+      saveProduction(
+        writer,
+        { ...fields, id: entry?.id, memberIds: entry?.memberIds, animalId, groupId, product },
+        untickedIds,
+      ),
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={joinParts(t(`production.products.${product}`), ownerName)}
+      onDelete={entry ? () => deleteWithUndo('productionEntry', entry.id) : undefined}
+    >
+      <NumberField
+        form={form}
+        name="quantity"
+        label={t('production.quantity')}
+        hint={groupId && t('production.wholeGroup')}
+        autoFocus={!entry}
+      />
+      <ChoiceField
+        form={form}
+        name="unit"
+        look="segments"
+        label={t('common.unit')}
+        options={optionsOf(distinct([...offered, entry?.unit, form.values.unit]), (unit) =>
+          t(`units.${unit}`),
+        )}
+      />
+      <ChoiceField
+        form={form}
+        name="quality"
+        look="segments"
+        isOptional
+        label={t('production.quality')}
+        options={optionsOf([1, 2, 3, 4, 5], String)}
+      />
+      <DateField form={form} name="date" label={t('common.date')} />
+      {groupId && (
+        <MembersField form={form} groupId={groupId} day={form.values.date} fixedIds={entry?.memberIds} />
+      )}
+    </FormSheet>
+  );
+}
