@@ -323,7 +323,9 @@ CREATE TABLE `productionEntry` (
 	`date` text NOT NULL,
 	`quantity` real NOT NULL,
 	`unit` text NOT NULL,
-	`quality` integer
+	`quality` integer,
+	`dimension` text NOT NULL,
+	`baseQuantity` real NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `production_group` ON `productionEntry` (`groupId`,`product`,`date`,`createdAt`) WHERE deleted = 0 and "groupId" is not null;--> statement-breakpoint
