@@ -16,5 +16,6 @@ export const groupRoutes = {
   BulkLeave: sheetRoute('selection/leave'),
   WeighDay: pageRoute<OfGroup>('groups/:groupId/weigh'),
   GroupGrowth: pageRoute<OfGroup>('groups/:groupId/growth'),
+  SampleFarm: sheetRoute('sample-farm'),
   GroupTagRange: sheetRoute<OfGroup>('groups/:groupId/tag-range'),
 };

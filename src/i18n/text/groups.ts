@@ -78,6 +78,22 @@ export const groups = {
   median: ['Median', 'Median'],
   spread: ['Lightest to heaviest', 'Spanne'],
   slowest: ['Lowest daily gain', 'Geringste Tageszunahme'],
+  sample: {
+    title: ['Sample farm', 'Beispielhof'],
+    offer: ['Try a sample farm', 'Beispielhof ausprobieren'],
+    hint: [
+      'A dog, a cat, a horse, 24 lambs and 60 hens with invented records. It needs Pro, which costs nothing in this preview.',
+      'Ein Hund, eine Katze, ein Pferd, 24 Lämmer und 60 Hennen mit erfundenen Einträgen. Dafür brauchst du Pro, das in dieser Vorschau nichts kostet.',
+    ],
+    load: ['Load', 'Laden'],
+    loaded: ['Sample farm loaded', 'Beispielhof geladen'],
+    lambs: ['Ewe lambs', 'Mutterlämmer'],
+    hens: ['Hens', 'Hennen'],
+    rabies: ['Rabies', 'Tollwut'],
+    drench: ['Worm drench', 'Wurmkur'],
+    farrier: ['Farrier', 'Hufschmied'],
+    dryFood: ['Dry food', 'Trockenfutter'],
+  },
   sortBy: ['Sort by', 'Sortieren nach'],
   order: {
     tag: ['Ear tag', 'Ohrmarke'],

@@ -1,3 +1,4 @@
+import { SampleFarmSheet } from '@/features/sampleFarm/SampleFarmSheet';
 import type { ScreensOf } from '@/hooks/routing';
 
 import type { groupRoutes } from '../routes';
@@ -28,5 +29,6 @@ export const groupScreens: ScreensOf<typeof groupRoutes> = {
   BulkLeave: () => BulkLeaveSheet,
   WeighDay: () => WeighDayScreen,
   GroupGrowth: () => GrowthScreen,
+  SampleFarm: () => SampleFarmSheet,
   GroupTagRange: () => TagRangeSheet,
 };

@@ -1,0 +1,25 @@
+import { Button } from '@/components/common/Button';
+import { Txt } from '@/components/common/Txt';
+import { Sheet } from '@/components/modal/Sheet';
+import { perform } from '@/hooks/actions';
+import { useAppNavigation } from '@/hooks/routing';
+import { useText } from '@/i18n/locale';
+
+import { buildSampleFarm } from './sampleFarm';
+
+export function SampleFarmSheet() {
+  const t = useText();
+  const navigation = useAppNavigation();
+
+  function load() {
+    navigation.goBack();
+    return perform(buildSampleFarm, t('groups.sample.loaded'));
+  }
+
+  return (
+    <Sheet title={t('groups.sample.title')}>
+      <Txt>{t('groups.sample.hint')}</Txt>
+      <Button label={t('groups.sample.load')} onPress={load} />
+    </Sheet>
+  );
+}
