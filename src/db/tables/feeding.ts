@@ -5,7 +5,18 @@ import { flag, sparseIndex, stamped, subject } from './columns';
 
 const nutrients = () => ({ proteinG: real(), fatG: real(), fibreG: real(), energyKcal: real() });
 
-export const feeds = sqliteTable('feed', { ...stamped(), name: text().notNull(), ...nutrients() });
+export const feeds = sqliteTable('feed', {
+  ...stamped(),
+  name: text().notNull(),
+  ...nutrients(),
+  energyEstimatedFor: text().$type<'dog' | 'cat'>(),
+  moistureG: real(),
+  ashG: real(),
+  calciumG: real(),
+  phosphorusG: real(),
+  pricePerKg: real(),
+  isForage: flag().default(false),
+});
 
 export const rationItems = sqliteTable(
   'rationItem',
@@ -23,6 +34,13 @@ export const rationItems = sqliteTable(
   (t) => [sparseIndex('ration_animal', t.animalId), sparseIndex('ration_group', t.groupId)],
 );
 
-export const nutrientTargets = sqliteTable('nutrientTarget', { ...stamped(), ...subject(), ...nutrients() });
+export const nutrientTargets = sqliteTable('nutrientTarget', {
+  ...stamped(),
+  ...subject(),
+  ...nutrients(),
+  stage: text(),
+  weightKg: real(),
+  milkKg: real(),
+});
 
 export const feedingTables = { feed: feeds, rationItem: rationItems, nutrientTarget: nutrientTargets };

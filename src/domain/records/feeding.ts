@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { roundTo } from '../numbers';
+import { fitsIn100, MAX_KCAL_PER_100_G } from '../nutrition/label';
 import { MASS_UNITS } from '../units';
 import * as field from './fields';
 
@@ -14,15 +14,17 @@ const feed = z
     proteinG: gramsPer100(),
     fatG: gramsPer100(),
     fibreG: gramsPer100(),
-    energyKcal: field.optional(field.between(0, 950)),
+    energyKcal: field.optional(field.between(0, MAX_KCAL_PER_100_G)),
+    /** Set when the energy was worked out from the label. */
+    energyEstimatedFor: field.optional(field.choice(['dog', 'cat'])),
+    moistureG: gramsPer100(),
+    ashG: gramsPer100(),
+    calciumG: gramsPer100(),
+    phosphorusG: gramsPer100(),
+    pricePerKg: field.optional(field.between(0, 100_000)),
+    isForage: field.flag(),
   })
-  .check(
-    field.rule(
-      'proteinG',
-      'labelOver100',
-      ({ proteinG, fatG, fibreG }) => roundTo((proteinG ?? 0) + (fatG ?? 0) + (fibreG ?? 0), 6) <= 100,
-    ),
-  );
+  .check(field.rule('proteinG', 'labelOver100', fitsIn100));
 
 const rationItem = z
   .object({
@@ -46,6 +48,10 @@ const nutrientTarget = z
     fatG: dailyTarget(),
     fibreG: dailyTarget(),
     energyKcal: dailyTarget(),
+    /** The inputs of the suggestion that the values started from, if any. */
+    stage: field.optionalText(),
+    weightKg: dailyTarget(),
+    milkKg: field.optional(field.between(0, 150)),
   })
   .check(field.hasOneSubject);
 

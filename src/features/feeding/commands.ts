@@ -1,6 +1,8 @@
-import { findRecord } from '@/db/find';
+import { findRecord, rowsById } from '@/db/find';
 import type { Writer } from '@/db/writer';
 import { addToDate } from '@/domain/dates';
+import type { Language } from '@/domain/numbers';
+import { catalogueFeed } from '@/domain/nutrition/catalogue';
 import type { Fields } from '@/domain/records';
 
 const SERVING_FIELDS = ['feedId', 'amount', 'unit', 'timesPerDay', 'isShared'] as const;
@@ -33,4 +35,13 @@ export async function changeRationItem(writer: Writer, id: string, serving: Serv
     startDate: writer.today,
     endDate: item.endDate,
   });
+}
+
+/** Copies a catalogue feed into the library on its first use, where it can be adjusted. Returns the id. */
+export async function adoptFeed(writer: Writer, id: string, language: Language): Promise<string> {
+  const entry = catalogueFeed(id);
+  if (!entry) return id;
+  const hasCopy = (await rowsById(writer.db, 'feed', [id])).has(id);
+  await writer.save('feed', hasCopy ? { id } : { ...entry.values, id, name: entry.name[language] });
+  return id;
 }

@@ -1,10 +1,12 @@
 import { write } from '@/db/write';
+import { rationFigures } from '@/domain/nutrition/figures';
+import { suggestTargets } from '@/domain/nutrition/targets';
 import type { Patch } from '@/domain/records';
 import { FIRST_OPERATION_ID } from '@/domain/vocabulary';
 import { createFormat } from '@/i18n/format';
 
 import { openTestDatabase, saveOne, type TestDatabase } from '../../../test/database';
-import { changeRationItem, endRationItem } from './commands';
+import { adoptFeed, changeRationItem, endRationItem } from './commands';
 import { feedingSummary } from './planSummary';
 import { loadPlan } from './queries';
 
@@ -90,4 +92,33 @@ test('a label that adds up to more than 100 % is refused', async () => {
   await expect(saveOne(database, 'feed', { name: 'Typo', proteinG: 80, fatG: 30 })).rejects.toMatchObject({
     fields: { proteinG: { code: 'labelOver100' } },
   });
+});
+
+test('hay and oats from the catalogue count in the horse’s energy system', async () => {
+  const horse = { animalId: 'horse' };
+  const basis = { stage: 'lightWork', weightKg: 500, milkKg: null };
+  await saveOne(database, 'animal', { id: 'horse', name: 'Luna', species: 'ungulate', subSpecies: 'horse' });
+  await saveOne(database, 'nutrientTarget', {
+    ...horse,
+    id: 'horse',
+    ...basis,
+    ...suggestTargets('horse', basis),
+  });
+  for (const [feedId, amount] of [
+    ['catalogue:hay_first_mid', 9],
+    ['catalogue:oats', 1.5],
+  ] as const) {
+    await write(database, (writer) => adoptFeed(writer, feedId, 'en'));
+    await addItem({ ...horse, feedId, amount, unit: 'kg', timesPerDay: 1 });
+    await addItem({ ...rex, feedId });
+  }
+  const { totals, portions } = (await loadPlan(database.db, horse, TODAY))!;
+  expect(totals[0]).toMatchObject({ amount: expect.closeTo(887, 0), target: 699 });
+  expect(totals[3]).toMatchObject({ amount: expect.closeTo(19_692, 0), percent: expect.closeTo(98.6, 1) });
+  expect(rationFigures(portions)).toEqual({
+    dryMatterKg: expect.closeTo(9.06),
+    mineralRatio: null,
+    cost: null,
+  });
+  expect((await loadPlan(database.db, rex, TODAY))!.totals[3]!.lacking).toHaveLength(2);
 });

@@ -7,16 +7,37 @@ import { live } from '@/db/sql';
 import { feeds, rationItems } from '@/db/tables/feeding';
 import type { IsoDate } from '@/domain/dates';
 import { distinct } from '@/domain/lists';
-import { analyse, byNutrient, dailyGrams, type Nutrients } from '@/domain/nutrition/analysis';
+import { analyse, byNutrient, dailyGrams } from '@/domain/nutrition/analysis';
+import { energyOf } from '@/domain/nutrition/catalogue';
+import type { Composition } from '@/domain/nutrition/label';
+import { energySystemOf } from '@/domain/nutrition/targets';
+import { taxonOf } from '@/domain/species';
 import { sortKeyOf } from '@/domain/text';
 import { useLiveQuery } from '@/hooks/queries';
 import type { Subject } from '@/hooks/routing';
 import { useToday } from '@/hooks/useToday';
 
-export type PlanFeed = Nutrients & { id: string; name: string | null };
+export type PlanFeed = Composition & {
+  id: string;
+  name: string | null;
+  pricePerKg: number | null;
+  isForage: boolean;
+  isEnergyRough: boolean;
+};
 
 /** Stands for a feed that has not reached this device yet. */
-const MISSING_FEED: PlanFeed = { id: '', name: null, ...byNutrient(() => null) };
+const MISSING_FEED: PlanFeed = {
+  id: '',
+  name: null,
+  ...byNutrient(() => null),
+  moistureG: null,
+  ashG: null,
+  calciumG: null,
+  phosphorusG: null,
+  pricePerKg: null,
+  isForage: false,
+  isEnergyRough: false,
+};
 
 export async function listFeeds(db: Db) {
   const rows = await db.select().from(feeds).where(live(feeds));
@@ -53,13 +74,17 @@ export async function loadPlan(db: Db, subject: Subject, today: IsoDate) {
   ];
   // Deleted feeds are read too: leaving the library must not change a total.
   const feedsById = await rowsById(db, 'feed', distinct(items.map(({ feedId }) => feedId)));
+  const target = await findRecord(db, 'nutrientTarget', owner.id);
+  const taxon = taxonOf(owner);
+  const system = energySystemOf(taxon, target?.stage);
+  const planFeeds = new Map([...feedsById].map(([id, feed]) => [id, { ...feed, ...energyOf(feed, system) }]));
   const portions = items.map((item) => {
-    const feed: PlanFeed = feedsById.get(item.feedId) ?? MISSING_FEED;
+    const feed: PlanFeed = planFeeds.get(item.feedId) ?? MISSING_FEED;
     return { item, feed, grams: dailyGrams(item, head) };
   });
-  const target = await findRecord(db, 'nutrientTarget', owner.id);
   const isFed = portions.length > 0 && head > 0;
-  return { head, portions, totals: isFed ? analyse(portions, target) : [] };
+  const weightKg = (isAnimal ? owner.weightKg : null) ?? target?.weightKg ?? null;
+  return { head, taxon, system, target, weightKg, portions, totals: isFed ? analyse(portions, target) : [] };
 }
 
 export type Plan = NonNullable<Awaited<ReturnType<typeof loadPlan>>>;

@@ -1,25 +1,29 @@
 import { FieldRow } from '@/components/form/FieldFrame';
 import { NumberField } from '@/components/form/Fields';
 import { chunks } from '@/domain/lists';
-import { NUTRIENTS } from '@/domain/nutrition/analysis';
-import type { NamesOf } from '@/hooks/form/reader';
+import { type Nutrient, NUTRIENTS } from '@/domain/nutrition/analysis';
 import type { EntryForm } from '@/hooks/form/useEntryForm';
 import { useText } from '@/i18n/locale';
 
 import { nutrientUnit } from '../describe';
 import type { NutrientValues } from '../nutrientValues';
 
-export function NutrientFields<V extends NutrientValues>({ form }: { form: EntryForm<V> }) {
+interface Props {
+  form: EntryForm<NutrientValues>;
+  unitOf?(nutrient: Nutrient): string;
+}
+
+export function NutrientFields({ form, unitOf = nutrientUnit }: Props) {
   const t = useText();
   return chunks(NUTRIENTS, 2).map((pair) => (
-    <FieldRow key={pair[0]} minWidth={110}>
+    <FieldRow key={pair[0]} minWidth={140}>
       {pair.map((nutrient) => (
         <NumberField
           key={nutrient}
           form={form}
-          name={nutrient as NamesOf<V, string>}
+          name={nutrient}
           label={t(`feeding.nutrient.${nutrient}`)}
-          trailing={nutrientUnit(nutrient)}
+          trailing={unitOf(nutrient)}
         />
       ))}
     </FieldRow>

@@ -1,18 +1,18 @@
 import { Card } from '@/components/common/Card';
-import { Txt } from '@/components/common/Txt';
-import { TextField } from '@/components/form/Fields';
+import { Notice } from '@/components/common/Notice';
 import { FormPage } from '@/components/form/FormShells';
 import { AwaitPage } from '@/components/layout/Page';
 import { findRecord } from '@/db/find';
 import type { Row } from '@/db/tables';
+import { catalogueFeed } from '@/domain/nutrition/catalogue';
 import { perform } from '@/hooks/actions';
 import { useEntryForm } from '@/hooks/form/useEntryForm';
 import { useSnapshot } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routing';
 import { useFormat, useText } from '@/i18n/locale';
 
-import { NutrientFields } from '../components/NutrientFields';
-import { nutrientValues, readNutrients } from '../nutrientValues';
+import { FeedFields } from '../components/FeedFields';
+import { feedValues, readFeed } from '../feedForm';
 
 export function FeedFormScreen({ feedId }: ScreenProps<'FeedForm'>) {
   const t = useText();
@@ -32,8 +32,8 @@ function Editor({ feed }: { feed: Row<'feed'> | null }) {
   const { t } = format;
   const form = useEntryForm({
     draftKey: `feed:${feed?.id ?? 'new'}`,
-    initial: { name: feed?.name ?? '', ...nutrientValues(feed, format) },
-    read: (_values, reader) => ({ name: reader.required('name'), ...readNutrients(reader) }),
+    initial: feedValues(feed, format),
+    read: (values, reader) => readFeed(values, reader, format),
     save: (writer, fields) => writer.save('feed', { ...fields, id: feed?.id }),
   });
   return (
@@ -46,12 +46,9 @@ function Editor({ feed }: { feed: Row<'feed'> | null }) {
           : undefined
       }
     >
+      {feed && catalogueFeed(feed.id) && <Notice text={t('feeding.typicalHint')} />}
       <Card look="grey">
-        <TextField form={form} name="name" label={t('common.name')} autoFocus={!feed} />
-        <Txt variant="small" colour="muted">
-          {t('feeding.labelHint')}
-        </Txt>
-        <NutrientFields form={form} />
+        <FeedFields form={form} />
       </Card>
     </FormPage>
   );

@@ -6,6 +6,7 @@ import { SearchBox } from '@/components/form/Input';
 import { Page } from '@/components/layout/Page';
 import { PagedList, Toolbar } from '@/components/layout/PagedList';
 import { type Nutrients, NUTRIENTS } from '@/domain/nutrition/analysis';
+import { catalogueFeed } from '@/domain/nutrition/catalogue';
 import { joinParts, matchKey, searchTextOf } from '@/domain/text';
 import { useLiveQuery } from '@/hooks/queries';
 import { useAppNavigation } from '@/hooks/routing';
@@ -47,7 +48,7 @@ export function FeedLibraryScreen() {
         renderRow={(feed) => (
           <ListRow
             title={feed.name}
-            caption={valuesText(feed)}
+            caption={joinParts(catalogueFeed(feed.id) && t('feeding.typical'), valuesText(feed))}
             onPress={() => navigation.navigate('FeedForm', { feedId: feed.id })}
           />
         )}

@@ -5,12 +5,14 @@ import { Notice } from '@/components/common/Notice';
 import { Blank, Loaded } from '@/components/common/States';
 import { Heading } from '@/components/common/Txt';
 import { ScrollPage } from '@/components/layout/Page';
+import { isOutdated } from '@/domain/nutrition/targets';
 import { joinParts } from '@/domain/text';
 import { SubjectTitle } from '@/features/animals/components/SubjectTitle';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
 import { useFormat } from '@/i18n/locale';
 
 import { NutrientTotals } from '../components/NutrientTotals';
+import { RationFacts } from '../components/RationFacts';
 import { feedName, servingText } from '../describe';
 import { type Plan, usePlan } from '../queries';
 
@@ -53,6 +55,16 @@ export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
             />
           ) : (
             <>
+              {isOutdated(plan.target, plan.weightKg) && (
+                <Notice
+                  tone="warning"
+                  text={t('feeding.weightChanged')}
+                  action={{
+                    label: t('feeding.reviewTargets'),
+                    onPress: () => navigation.navigate('TargetForm', subject),
+                  }}
+                />
+              )}
               {plan.head === 0 ? (
                 <Notice title={t('feeding.noAnimals')} text={t('feeding.noAnimalsHint')} />
               ) : (
@@ -64,6 +76,7 @@ export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
                   }
                 >
                   <NutrientTotals plan={plan} />
+                  <RationFacts plan={plan} isGroup={!animalId} />
                 </Card>
               )}
               <Button

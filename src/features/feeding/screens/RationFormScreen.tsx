@@ -1,13 +1,15 @@
 import { Card } from '@/components/common/Card';
-import { Txt } from '@/components/common/Txt';
 import { optionsOf } from '@/components/form/Choices';
-import { CheckField, ChoiceField, NumberField, TextField } from '@/components/form/Fields';
+import { CheckField, ChoiceField, NumberField } from '@/components/form/Fields';
 import { FormPage } from '@/components/form/FormShells';
 import { SelectField } from '@/components/form/SelectField';
 import { AwaitPage } from '@/components/layout/Page';
 import type { Db } from '@/db/database';
 import { findRecord, rowsById } from '@/db/find';
 import { distinct } from '@/domain/lists';
+import { catalogueFor } from '@/domain/nutrition/catalogue';
+import { energySystemOf } from '@/domain/nutrition/targets';
+import { taxonOf } from '@/domain/species';
 import { type MassUnit, SYSTEM_UNITS } from '@/domain/units';
 import { perform } from '@/hooks/actions';
 import { useEntryForm } from '@/hooks/form/useEntryForm';
@@ -15,9 +17,9 @@ import { useSnapshot } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routing';
 import { useFormat, useText } from '@/i18n/locale';
 
-import { changeRationItem, endRationItem } from '../commands';
-import { NutrientFields } from '../components/NutrientFields';
-import { nutrientValues, readNutrients } from '../nutrientValues';
+import { adoptFeed, changeRationItem, endRationItem } from '../commands';
+import { FeedFields } from '../components/FeedFields';
+import { feedValues, readFeed } from '../feedForm';
 import { findSubject, listFeeds } from '../queries';
 
 type Params = ScreenProps<'RationForm'>;
@@ -48,26 +50,31 @@ function Editor({ owner, item, feeds, subject }: NonNullable<Awaited<ReturnType<
   const { t } = format;
   const offered = SYSTEM_UNITS[format.units].mass;
   const unit: MassUnit = item?.unit ?? offered[owner.species === 'ungulate' ? 1 : 0];
+  const typical = catalogueFor(energySystemOf(taxonOf(owner)))
+    .filter(({ id }) => !feeds.some((feed) => feed.id === id))
+    .map(({ id, name }) => ({ id, label: name[format.language], caption: t('feeding.typical') }));
   const form = useEntryForm({
     draftKey: `ration:${item?.id ?? owner.id}`,
     initial: {
       feedId: item?.feedId ?? null,
-      name: '',
-      ...nutrientValues(null, format),
+      ...feedValues(null, format),
       amount: format.input(item?.amount),
       unit,
       timesPerDay: format.input(item?.timesPerDay ?? 1),
       isShared: item?.isShared ?? false,
     },
     read: (values, reader) => ({
-      feed: values.feedId ?? { name: reader.required('name'), ...readNutrients(reader) },
+      feed: values.feedId ?? readFeed(values, reader, format),
       amount: reader.number('amount'),
       unit: values.unit,
       timesPerDay: reader.number('timesPerDay'),
       isShared: values.isShared,
     }),
     async save(writer, { feed, ...serving }) {
-      const feedId = typeof feed === 'string' ? feed : (await writer.save('feed', feed)).id;
+      const feedId =
+        typeof feed === 'string'
+          ? await adoptFeed(writer, feed, format.language)
+          : (await writer.save('feed', feed)).id;
       if (item) await changeRationItem(writer, item.id, { ...serving, feedId });
       else await writer.save('rationItem', { ...serving, ...subject, feedId, startDate: writer.today });
     },
@@ -82,24 +89,14 @@ function Editor({ owner, item, feeds, subject }: NonNullable<Awaited<ReturnType<
       }
     >
       <Card look="grey" title={t('feeding.feed')}>
-        {(feeds.length > 0 || item) && (
-          <SelectField
-            label={t('feeding.fromLibrary')}
-            noneLabel={t('feeding.newFeed')}
-            options={feeds.map(({ id, name }) => ({ id, label: name }))}
-            value={form.values.feedId}
-            onChange={(feedId) => form.change({ feedId })}
-          />
-        )}
-        {form.values.feedId === null && (
-          <>
-            <TextField form={form} name="name" label={t('common.name')} />
-            <Txt variant="small" colour="muted">
-              {t('feeding.labelHint')}
-            </Txt>
-            <NutrientFields form={form} />
-          </>
-        )}
+        <SelectField
+          label={t('feeding.fromLibrary')}
+          noneLabel={t('feeding.newFeed')}
+          options={[...feeds.map(({ id, name }) => ({ id, label: name })), ...typical]}
+          value={form.values.feedId}
+          onChange={(feedId) => form.change({ feedId })}
+        />
+        {form.values.feedId === null && <FeedFields form={form} />}
       </Card>
       <Card look="grey" title={t('feeding.perFeeding')}>
         <NumberField
