@@ -70,7 +70,14 @@ CREATE TABLE `feed` (
 	`proteinG` real,
 	`fatG` real,
 	`fibreG` real,
-	`energyKcal` real
+	`energyKcal` real,
+	`energyEstimatedFor` text,
+	`moistureG` real,
+	`ashG` real,
+	`calciumG` real,
+	`phosphorusG` real,
+	`pricePerKg` real,
+	`isForage` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `nutrientTarget` (
@@ -84,7 +91,10 @@ CREATE TABLE `nutrientTarget` (
 	`proteinG` real,
 	`fatG` real,
 	`fibreG` real,
-	`energyKcal` real
+	`energyKcal` real,
+	`stage` text,
+	`weightKg` real,
+	`milkKg` real
 );
 --> statement-breakpoint
 CREATE TABLE `rationItem` (
