@@ -134,18 +134,7 @@ function sections(report: Report, format: Format): [title: string, content: Cont
     ],
     feeding.totals.map(({ label, value }) => [label, value]),
   );
-  const production = table(
-    [
-      [t('report.product'), 40],
-      [t('report.last30'), 30],
-      [t('report.total'), 30],
-    ],
-    report.production.map(({ product, ofGroup, dimension, recent, all }) => [
-      joinParts(t(`report.products.${product}`), ofGroup && t('report.wholeGroup')),
-      format.amount(recent, dimension),
-      format.amount(all, dimension),
-    ]),
-  );
+  const production = paragraphs(labelled(report.production.map(({ label, value }) => [label, value])));
   return [
     [t('health.allergies'), paragraphs(care.allergies.map(({ title, notes }) => joinParts(title, notes)))],
     [
@@ -158,7 +147,7 @@ function sections(report: Report, format: Format): [title: string, content: Cont
     [t('report.healthEvents'), events],
     [t('measurements.kind.weight'), weightSection(report, format)],
     [t('report.feeding'), ration && [ration, totals]],
-    [t('report.production'), production],
+    [t('production.title'), production],
   ];
 }
 

@@ -12,10 +12,4 @@ export const report = {
   amount: ['Amount', 'Menge'],
   nutrient: ['Nutrient', 'Nährstoff'],
   perDay: ['Per day', 'Pro Tag'],
-  production: ['Production', 'Produktion'],
-  product: ['Product', 'Produkt'],
-  products: { milk: ['Milk', 'Milch'], egg: ['Eggs', 'Eier'], wool: ['Wool', 'Wolle'] },
-  wholeGroup: ['whole group', 'ganze Gruppe'],
-  last30: ['Last 30 days', 'Letzte 30 Tage'],
-  total: ['Total', 'Gesamt'],
 } satisfies Phrases;
