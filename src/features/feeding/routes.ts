@@ -4,6 +4,7 @@ export const feedingRoutes = {
   Feeding: pageRoute<Subject>('feeding'),
   RationForm: pageRoute<Subject & { itemId?: string }>('feeding/ration'),
   TargetForm: pageRoute<Subject>('feeding/targets'),
+  RationTrial: pageRoute<Subject>('feeding/try'),
   FeedLibrary: pageRoute('feeds'),
   FeedForm: pageRoute<{ feedId?: string }>('feeds/edit'),
 };

@@ -201,4 +201,42 @@ export const feeding = {
     oneLamb: ['Nursing one lamb', 'Säugend, ein Lamm'],
     twins: ['Nursing twins', 'Säugend, Zwillinge'],
   },
+  balance: {
+    title: ['Try and balance', 'Testen und ausgleichen'],
+    run: ['Balance ration', 'Ration ausgleichen'],
+    hint: [
+      'Amounts and limits are per feeding; 0 removes a feed. Nothing changes until you save.',
+      'Mengen und Grenzen gelten je Fütterung; 0 entfernt ein Futter. Erst das Speichern ändert den Plan.',
+    ],
+    before: ['Before: {{serving}}', 'Bisher: {{serving}}'],
+    limits: ['Limits', 'Grenzen'],
+    min: ['At least', 'Mindestens'],
+    max: ['At most', 'Höchstens'],
+    forage: [
+      'Forage (dry matter of 1.5 % of body weight)',
+      'Raufutter (Trockenmasse von 1,5 % des Gewichts)',
+    ],
+    cheapest: [
+      'This is the cheapest mix that meets the targets. Save to accept it, and change feed gradually.',
+      'Das ist die günstigste Mischung, die die Ziele erreicht. Speichere, um sie zu übernehmen, und stelle langsam um.',
+    ],
+    closest: [
+      'This is the smallest change that meets the targets. Save to accept it, and change feed gradually.',
+      'Das ist die kleinste Änderung, die die Ziele erreicht. Speichere, um sie zu übernehmen, und stelle langsam um.',
+    ],
+    needsEnergy: ['Set an energy target first.', 'Lege zuerst einen Zielwert für die Energie fest.'],
+    needsWeight: [
+      'The forage minimum needs the animal’s weight. Add a weight first.',
+      'Für die Mindestmenge an Raufutter fehlt das Gewicht. Trage es zuerst ein.',
+    ],
+    badLimits: ['Check the amount and limits of {{feed}}.', 'Prüfe Menge und Grenzen von {{feed}}.'],
+    unknown: [
+      '{{need}} is unknown for {{feeds}}. Add it in the feed library.',
+      'Der Wert für {{need}} fehlt bei {{feeds}}. Ergänze ihn unter Futtermittel.',
+    ],
+    impossible: [
+      'No mix of these feeds meets: {{needs}}. Widen the limits or add a feed.',
+      'Keine Mischung dieser Futter erfüllt: {{needs}}. Lockere die Grenzen oder ergänze ein Futter.',
+    ],
+  },
 } satisfies Phrases;

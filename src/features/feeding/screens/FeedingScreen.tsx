@@ -87,6 +87,14 @@ export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
               />
               <Heading>{t('feeding.ration')}</Heading>
               {plan.portions.map((portion) => row(portion, plan.head))}
+              {plan.head > 0 && plan.portions.some(({ item }) => !animalId || item.animalId) && (
+                <Button
+                  look="outline"
+                  icon="options-outline"
+                  label={t('feeding.balance.title')}
+                  onPress={() => navigation.navigate('RationTrial', subject)}
+                />
+              )}
               <Button icon="add" {...add} />
             </>
           )

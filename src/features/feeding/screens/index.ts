@@ -6,11 +6,13 @@ import { FeedingScreen } from './FeedingScreen';
 import { FeedLibraryScreen } from './FeedLibraryScreen';
 import { RationFormScreen } from './RationFormScreen';
 import { TargetFormScreen } from './TargetFormScreen';
+import { TrialScreen } from './TrialScreen';
 
 export const feedingScreens: ScreensOf<typeof feedingRoutes> = {
   Feeding: () => FeedingScreen,
   RationForm: () => RationFormScreen,
   TargetForm: () => TargetFormScreen,
+  RationTrial: () => TrialScreen,
   FeedLibrary: () => FeedLibraryScreen,
   FeedForm: () => FeedFormScreen,
 };

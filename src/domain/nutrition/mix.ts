@@ -1,0 +1,34 @@
+import { type Constraint, solve } from 'yalps';
+
+export interface Ingredient {
+  /** What one unit of it adds to each requirement. */
+  adds: Record<string, number>;
+  price: number | null;
+  amount: number;
+  min: number;
+  max: number | null;
+  /** How much a change by one unit counts. */
+  weight: number;
+}
+
+/** The amounts that meet the requirements: cheapest when all have prices, otherwise closest to today's. */
+export function solveMix(
+  ingredients: Ingredient[],
+  requirements: Record<string, Constraint>,
+): number[] | null {
+  const isPriced = ingredients.every(({ price }) => price !== null);
+  const constraints = { ...requirements };
+  const variables: Record<string, Record<string, number>> = {};
+  ingredients.forEach(({ adds, price, amount, min, max, weight }, index) => {
+    const [limit, change] = [`limit${index}`, `change${index}`];
+    constraints[limit] = { min, max: max ?? undefined };
+    constraints[change] = { equal: amount };
+    variables[`amount${index}`] = { ...adds, [limit]: 1, [change]: 1, cost: isPriced ? price! : 0 };
+    variables[`more${index}`] = { [change]: -1, cost: isPriced ? 0 : weight };
+    variables[`less${index}`] = { [change]: 1, cost: isPriced ? 0 : weight };
+  });
+  const solution = solve({ direction: 'minimize', objective: 'cost', constraints, variables });
+  if (solution.status !== 'optimal') return null;
+  const solved = new Map(solution.variables);
+  return ingredients.map((_, index) => solved.get(`amount${index}`) ?? 0);
+}
