@@ -71,3 +71,23 @@ test('deleting a group or an operation leaves every animal a home', async () => 
   await run((writer) => deleteOperation(writer, hill, FIRST_OPERATION_ID));
   expect(await findRecord(db, 'animal', ids[0])).toMatchObject({ homeOperationId: FIRST_OPERATION_ID });
 });
+
+test('members sort by daily gain, with the unweighed last', async () => {
+  const { db, run, a, ids } = await farm();
+  const weights = [
+    [1, '2026-05-01', 20],
+    [1, '2026-05-11', 25],
+    [2, '2026-05-01', 40],
+    [2, '2026-05-31', 46],
+  ] as const;
+  await run((writer) =>
+    writer.saveAll(
+      'measurement',
+      weights.map(
+        ([ewe, date, value]) => ({ animalId: ids[ewe], kind: 'weight', unit: 'kg', date, value }) as const,
+      ),
+    ),
+  );
+  const members = await listMembers(db, { groupId: a }, 'gain', { limit: 9, offset: 0 });
+  expect(members.map(({ name }) => name)).toEqual(['Ewe 11', 'Ewe 10', 'Ewe 9']);
+});

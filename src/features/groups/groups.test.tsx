@@ -45,4 +45,9 @@ test('a keeper fills a group from a tag range, treats it in one entry and weighs
   await press('Back');
   await press('Growth');
   await see('Median');
+  await press('Sample weight');
+  await fill('Mean weight', '1.9');
+  await fill('Number of animals', '10');
+  await press('Save');
+  await see(/^1\.9 (kg|lb)$/);
 });

@@ -48,6 +48,9 @@ const MEMBER_ORDERS = {
   tag: animals.tagSortKey,
   age: sql`${animals.birthDate} nulls last`,
   weight: sql`${animals.weightKg} desc nulls last`,
+  gain: sql`(select (${animals.weightKg} - w.baseValue) / (julianday(${animals.weighedOn}) - julianday(w.date))
+    from measurement w where w.animalId = ${animals.id} and w.series = 'weight' and w.deleted = 0
+    order by w.date, w.createdAt desc limit 1) nulls last`,
   status: sql`case ${animals.healthStatus} when 'sick' then 0 when 'watch' then 1 when 'recovering' then 2 else 3 end`,
   withdrawal: sql`${animals.withdrawalThrough} desc nulls last`,
 };

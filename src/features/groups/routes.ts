@@ -17,5 +17,6 @@ export const groupRoutes = {
   WeighDay: pageRoute<OfGroup>('groups/:groupId/weigh'),
   GroupGrowth: pageRoute<OfGroup>('groups/:groupId/growth'),
   SampleFarm: sheetRoute('sample-farm'),
+  SampleWeight: sheetRoute<OfGroup & { entryId?: string }>('groups/:groupId/sample-weight'),
   GroupTagRange: sheetRoute<OfGroup>('groups/:groupId/tag-range'),
 };

@@ -80,6 +80,13 @@ export async function saveWeight(
   });
 }
 
+export const listSampleWeights = (db: Db, groupId: string) =>
+  db
+    .select()
+    .from(measurements)
+    .where(and(live(measurements), eq(measurements.groupId, groupId)))
+    .orderBy(desc(measurements.date), desc(measurements.createdAt));
+
 const SLOWEST_SHOWN = 10;
 
 /** The growth of today's members from a day on, in kg. */

@@ -94,6 +94,21 @@ export async function buildSampleFarm(writer: Writer): Promise<void> {
     repeat: 'monthly',
   });
 
+  await writer.saveAll(
+    'productionEntry',
+    Array.from(
+      { length: 30 },
+      (_, days) =>
+        ({
+          groupId: hens.id,
+          product: 'egg',
+          unit: 'pcs',
+          date: ago(days),
+          quantity: 46 + ((days * 4) % 9),
+        }) as const,
+    ),
+  );
+
   const feed = await writer.save('feed', {
     name: t('groups.sample.dryFood'),
     proteinG: 24,

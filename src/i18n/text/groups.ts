@@ -94,11 +94,13 @@ export const groups = {
     farrier: ['Farrier', 'Hufschmied'],
     dryFood: ['Dry food', 'Trockenfutter'],
   },
+  sampleWeight: ['Sample weight', 'Stichprobengewicht'],
   sortBy: ['Sort by', 'Sortieren nach'],
   order: {
     tag: ['Ear tag', 'Ohrmarke'],
     age: ['Age', 'Alter'],
     weight: ['Weight', 'Gewicht'],
+    gain: ['Lowest gain', 'Geringste Zunahme'],
     status: ['Sick first', 'Kranke zuerst'],
     withdrawal: ['Withdrawal period', 'Wartezeit'],
   },

@@ -14,6 +14,7 @@ import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/i18n/locale';
 
+import { SampleWeights } from '../components/SampleWeights';
 import { groupGrowth } from '../weighing';
 
 export function GrowthScreen({ groupId }: ScreenProps<'GroupGrowth'>) {
@@ -84,6 +85,7 @@ export function GrowthScreen({ groupId }: ScreenProps<'GroupGrowth'>) {
           );
         }}
       </Loaded>
+      <SampleWeights groupId={groupId} />
     </ScrollPage>
   );
 }

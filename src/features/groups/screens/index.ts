@@ -11,6 +11,7 @@ import { MembersScreen } from './MembersScreen';
 import { OperationScreen } from './OperationScreen';
 import { OperationSheet } from './OperationSheet';
 import { PickScreen } from './PickScreen';
+import { SampleWeightSheet } from './SampleWeightSheet';
 import { SelectScreen } from './SelectScreen';
 import { TagRangeSheet } from './TagRangeSheet';
 import { WeighDayScreen } from './WeighDayScreen';
@@ -30,5 +31,6 @@ export const groupScreens: ScreensOf<typeof groupRoutes> = {
   WeighDay: () => WeighDayScreen,
   GroupGrowth: () => GrowthScreen,
   SampleFarm: () => SampleFarmSheet,
+  SampleWeight: () => SampleWeightSheet,
   GroupTagRange: () => TagRangeSheet,
 };
