@@ -43,4 +43,26 @@ export const nutrientTargets = sqliteTable('nutrientTarget', {
   milkKg: real(),
 });
 
-export const feedingTables = { feed: feeds, rationItem: rationItems, nutrientTarget: nutrientTargets };
+export const meals = sqliteTable(
+  'meal',
+  {
+    ...stamped(),
+    ...subject(),
+    date: text().notNull(),
+    outcome: text().$type<'planned' | 'different' | 'refused'>().notNull(),
+    amount: real(),
+    unit: text().$type<MassUnit>(),
+    notes: text(),
+  },
+  (t) => [
+    sparseIndex('meal_animal', t.animalId, t.date, t.createdAt),
+    sparseIndex('meal_group', t.groupId, t.date, t.createdAt),
+  ],
+);
+
+export const feedingTables = {
+  meal: meals,
+  feed: feeds,
+  rationItem: rationItems,
+  nutrientTarget: nutrientTargets,
+};

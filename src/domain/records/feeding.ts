@@ -55,7 +55,20 @@ const nutrientTarget = z
   })
   .check(field.hasOneSubject);
 
+/** A meal that was given or refused. An amount is noted only where it differed from the plan. */
+const meal = z
+  .object({
+    ...field.subject,
+    date: field.wallTime(),
+    outcome: field.choice(['planned', 'different', 'refused']),
+    amount: field.optional(field.positive()),
+    unit: field.optional(field.choice(MASS_UNITS)),
+    notes: field.notes(),
+  })
+  .check(field.hasOneSubject);
+
 export const feedingKinds = {
+  meal: field.recordKind(meal, ['date']),
   feed: field.recordKind(feed),
   rationItem: field.recordKind(rationItem, ['startDate']),
   nutrientTarget: field.recordKind(nutrientTarget),

@@ -1,4 +1,5 @@
 import { write } from '@/db/write';
+import { dayNumber } from '@/domain/dates';
 import { rationFigures } from '@/domain/nutrition/figures';
 import { suggestTargets } from '@/domain/nutrition/targets';
 import type { Patch } from '@/domain/records';
@@ -7,6 +8,7 @@ import { createFormat } from '@/i18n/format';
 
 import { openTestDatabase, saveOne, type TestDatabase } from '../../../test/database';
 import { adoptFeed, changeRationItem, endRationItem } from './commands';
+import { plannedEnergy } from './history';
 import { feedingSummary } from './planSummary';
 import { loadPlan } from './queries';
 
@@ -50,6 +52,10 @@ test('a changed amount leaves earlier days as they were', async () => {
   await write(database, (writer) => changeRationItem(writer, id, { ...serving, amount: 300 }));
   expect((await protein(rex))!.amount).toBeCloseTo(120);
   expect((await protein(rex, '2027-03-09'))!.amount).toBeCloseTo(80);
+  expect(await plannedEnergy(database.db, 'rex', 'petMe', TODAY)).toEqual([
+    { x: dayNumber(START), y: 1400 },
+    { x: dayNumber(TODAY), y: 2100 },
+  ]);
 });
 
 test('removing an item keeps its past, and can be undone', async () => {

@@ -49,4 +49,16 @@ test('a horse in moderate work is balanced, and nothing is saved until the user 
   await press('Save');
   await see('2.67 kg a day');
   expect(await saved()).toEqual([9, 2.67]);
+
+  await press('Fed as planned');
+  await see('Last fed');
+  await press('Other amount or refusal');
+  await press('Refused', 'radio');
+  await press('Save');
+  await press('Feeding log');
+  await see('Refused');
+  expect((await database.db.rows('select outcome from meal order by createdAt', [])).flat()).toEqual([
+    'planned',
+    'refused',
+  ]);
 }, 180_000);

@@ -239,4 +239,18 @@ export const feeding = {
       'Keine Mischung dieser Futter erfüllt: {{needs}}. Lockere die Grenzen oder ergänze ein Futter.',
     ],
   },
+  log: {
+    title: ['Feeding log', 'Fütterungsprotokoll'],
+    lastFed: ['Last fed', 'Zuletzt gefüttert'],
+    planned: ['Fed as planned', 'Wie geplant gefüttert'],
+    different: ['Another amount', 'Andere Menge'],
+    refused: ['Refused', 'Verweigert'],
+    other: ['Other amount or refusal', 'Andere Menge oder verweigert'],
+    add: ['Log a feeding', 'Fütterung eintragen'],
+    meal: ['Feeding', 'Fütterung'],
+    outcome: ['How it went', 'Verlauf'],
+  },
+  history: ['Energy and weight', 'Energie und Gewicht'],
+  plannedEnergy: ['Planned energy of its own ration', 'Geplante Energie der eigenen Ration'],
+  rationChanged: ['Ration changed', 'Ration geändert'],
 } satisfies Phrases;

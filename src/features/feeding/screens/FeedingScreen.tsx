@@ -11,6 +11,8 @@ import { SubjectTitle } from '@/features/animals/components/SubjectTitle';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routing';
 import { useFormat } from '@/i18n/locale';
 
+import { EnergyHistory } from '../components/EnergyHistory';
+import { MealCard } from '../components/MealCard';
 import { NutrientTotals } from '../components/NutrientTotals';
 import { RationFacts } from '../components/RationFacts';
 import { feedName, servingText } from '../describe';
@@ -55,6 +57,7 @@ export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
             />
           ) : (
             <>
+              <MealCard {...subject} />
               {isOutdated(plan.target, plan.weightKg) && (
                 <Notice
                   tone="warning"
@@ -96,10 +99,18 @@ export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
                 />
               )}
               <Button icon="add" {...add} />
+              {animalId && plan.portions.every(({ item }) => item.animalId) && (
+                <EnergyHistory animalId={animalId} system={plan.system} />
+              )}
             </>
           )
         }
       </Loaded>
+      <ListRow
+        icon="list-outline"
+        title={t('feeding.log.title')}
+        onPress={() => navigation.navigate('FeedingLog', subject)}
+      />
       <ListRow
         icon="library-outline"
         title={t('feeding.library')}

@@ -2,8 +2,10 @@ import type { ScreensOf } from '@/hooks/routing';
 
 import type { feedingRoutes } from '../routes';
 import { FeedFormScreen } from './FeedFormScreen';
+import { FeedingLogScreen } from './FeedingLogScreen';
 import { FeedingScreen } from './FeedingScreen';
 import { FeedLibraryScreen } from './FeedLibraryScreen';
+import { MealSheet } from './MealSheet';
 import { RationFormScreen } from './RationFormScreen';
 import { TargetFormScreen } from './TargetFormScreen';
 import { TrialScreen } from './TrialScreen';
@@ -13,6 +15,8 @@ export const feedingScreens: ScreensOf<typeof feedingRoutes> = {
   RationForm: () => RationFormScreen,
   TargetForm: () => TargetFormScreen,
   RationTrial: () => TrialScreen,
+  FeedingLog: () => FeedingLogScreen,
+  MealEntry: () => MealSheet,
   FeedLibrary: () => FeedLibraryScreen,
   FeedForm: () => FeedFormScreen,
 };
