@@ -80,6 +80,23 @@ CREATE TABLE `feed` (
 	`isForage` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `meal` (
+	`id` text PRIMARY KEY NOT NULL,
+	`createdAt` integer NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`deleted` integer NOT NULL,
+	`extra` text,
+	`animalId` text,
+	`groupId` text,
+	`date` text NOT NULL,
+	`outcome` text NOT NULL,
+	`amount` real,
+	`unit` text,
+	`notes` text
+);
+--> statement-breakpoint
+CREATE INDEX `meal_animal` ON `meal` (`animalId`,`date`,`createdAt`) WHERE deleted = 0 and "animalId" is not null;--> statement-breakpoint
+CREATE INDEX `meal_group` ON `meal` (`groupId`,`date`,`createdAt`) WHERE deleted = 0 and "groupId" is not null;--> statement-breakpoint
 CREATE TABLE `nutrientTarget` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` integer NOT NULL,
