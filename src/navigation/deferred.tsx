@@ -15,8 +15,6 @@ import { scheduleScreens } from '@/features/schedule/screens';
 import { ScheduleScreen } from '@/features/schedule/screens/ScheduleScreen';
 import { useReminders } from '@/features/schedule/useReminders';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
-import { syncScreens } from '@/features/sync/screens';
-import { useAutoSync } from '@/features/sync/useAutoSync';
 import { transferScreens } from '@/features/transfer/screens';
 import { vitalScreens } from '@/features/vitals/screens';
 
@@ -37,7 +35,6 @@ export const SCREENS = {
   ...proScreens,
   ...productionScreens,
   ...scheduleScreens,
-  ...syncScreens,
   ...transferScreens,
   ...vitalScreens,
 };
@@ -45,6 +42,5 @@ export const SCREENS = {
 export function BackgroundJobs() {
   useEntitlementRefresh();
   useReminders();
-  useAutoSync();
   return null;
 }

@@ -14,7 +14,6 @@ import { production } from './production';
 import { report } from './report';
 import { schedule } from './schedule';
 import { settings } from './settings';
-import { sync } from './sync';
 import { terms } from './terms';
 import { transfer } from './transfer';
 import { vitals } from './vitals';
@@ -37,7 +36,6 @@ export const TEXT = {
   report,
   schedule,
   settings,
-  sync,
   transfer,
   vitals,
 };

@@ -7,8 +7,6 @@ import { appDatabase } from '@/db/appDatabase';
 import { FeedCredits } from '@/features/feeding/components/FeedCredits';
 import { ProBanner } from '@/features/pro/components/ProBanner';
 import { ReminderSettings } from '@/features/schedule/components/ReminderSettings';
-import { DeleteAllButton } from '@/features/sync/components/DeleteAllButton';
-import { SyncSettings } from '@/features/sync/components/SyncSettings';
 import { TransferSettings } from '@/features/transfer/components/TransferSettings';
 import { attempt } from '@/hooks/actions';
 import { applyPreferences, type Preferences, useFormat, usePreferences } from '@/i18n/locale';
@@ -53,7 +51,6 @@ export function SettingsScreen() {
         </FieldFrame>
       </Card>
       <ReminderSettings />
-      <SyncSettings />
       <TransferSettings />
       <Card title={t('settings.about')}>
         <Txt variant="small">{t('settings.privacy')}</Txt>
@@ -62,7 +59,6 @@ export function SettingsScreen() {
         </Txt>
         <FeedCredits />
       </Card>
-      <DeleteAllButton />
     </ScrollPage>
   );
 }

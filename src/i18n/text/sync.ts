@@ -1,3 +1,0 @@
-import type { Phrases } from '../phrases';
-
-export const sync = {} satisfies Phrases;
