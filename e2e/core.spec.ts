@@ -42,7 +42,25 @@ test('an owner keeps one animal’s records, and they survive a reload', async (
   await button(page, 'Save').click();
   await expect(text(page, /Meat through/)).toBeVisible();
 
+  await button(page, /^Feeding plan/).click();
+  await button(page, 'Add feed').click();
+  await field(page, 'Name').fill('Calf starter');
+  await field(page, 'Protein').fill('20');
+  await field(page, 'Amount').fill('200');
+  await radio(page, 'g').click();
+  await field(page, 'Times per day').fill('2');
+  await inspect(page, '05-ration');
+  await button(page, 'Save').click();
+  await button(page, 'Set targets').click();
+  await field(page, 'Protein').fill('100');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('img', { name: 'Protein · 80 g · 80 % of 100 g' })).toBeVisible();
+  await inspect(page, '05-feeding');
+  await button(page, 'Back').click();
+  await expect(button(page, 'Add weight')).toBeVisible();
+
   await page.reload();
+  await expect(button(page, /^Feeding plan.*Calf starter/)).toBeVisible();
   await expect(text(page, /38.6 °C/)).toBeVisible();
   await inspect(page, '06-detail');
   await button(page, /^Measurements/).click();

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { applyPreferences } from '@/i18n/locale';
 
 import { fill, launchApp, PATIENT, press, see } from './app';
 
@@ -39,6 +41,25 @@ test('50 °C is blocked at its field, and three weights make a chart with a tren
   await press(/^Measurements/);
   expect(await screen.findByLabelText(/Weight: 3 points/, {}, PATIENT)).toBeTruthy();
   expect(await see('12 kg')).toHaveLength(2);
+});
+
+test('editing a note in imperial leaves 4.25 kg as it was entered', async () => {
+  const { db } = await launchApp();
+  await addDog('Bello', 'Add your first animal');
+  await press('Add weight');
+  await fill('Weight', '4,25');
+  await press('Save');
+  await see('Weight · 4.25 kg');
+  act(() => applyPreferences({ language: 'en', units: 'imperial' }));
+  await press(/^Measurements/);
+  await press(/9.37 lb/);
+  await press('Add a note');
+  await fill('Notes', 'After breakfast');
+  await press('Save');
+  await see('After breakfast');
+  expect(await db.rows('select value, unit, notes from measurement', [])).toEqual([
+    [4.25, 'kg', 'After breakfast'],
+  ]);
 });
 
 test('German applies without a restart', async () => {
