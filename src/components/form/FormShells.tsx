@@ -7,7 +7,7 @@ import { useText } from '@/i18n/locale';
 
 import { Button, IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { Notice } from '../common/Notice';
+import { Callout } from '../common/Callout';
 import { Column, Line } from '../common/Stack';
 import { Tap } from '../common/Tap';
 import { Txt } from '../common/Txt';
@@ -28,7 +28,7 @@ function DraftNotice<V>({ form }: { form: EntryForm<V> }) {
   const t = useText();
   if (!form.isRestored) return null;
   return (
-    <Notice text={t('common.draftRestored')} action={{ label: t('common.discard'), onPress: form.reset }} />
+    <Callout text={t('common.draftRestored')} action={{ label: t('common.discard'), onPress: form.reset }} />
   );
 }
 
@@ -37,7 +37,7 @@ function Actions<V>({ form, saveLabel, onDelete }: Pick<Props<V>, 'form' | 'save
   const remove = async () => (await onDelete?.()) && form.abandon();
   return (
     <>
-      {form.failure && <Notice isAlert tone="danger" text={form.failure} />}
+      {form.failure && <Callout isAlert tone="danger" text={form.failure} />}
       <Line>
         {onDelete && (
           <IconButton

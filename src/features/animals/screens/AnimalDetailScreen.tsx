@@ -1,6 +1,6 @@
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { Line } from '@/components/common/Stack';
 import { Txt } from '@/components/common/Txt';
 import { AwaitPage, ScrollPage } from '@/components/layout/Page';
@@ -65,7 +65,7 @@ function Detail({ animal }: { animal: Animal }) {
     >
       <AnimalHeader animal={animal} />
       {leftOn && leftReason && (
-        <Notice
+        <Callout
           tone="neutral"
           icon="exit-outline"
           text={t('animals.leftOn', { reason: t(`leftReason.${leftReason}`), date: format.date(leftOn) })}

@@ -1,5 +1,5 @@
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { FormPage } from '@/components/form/FormShells';
 import { AwaitPage } from '@/components/layout/Page';
 import { findRecord } from '@/db/find';
@@ -46,7 +46,7 @@ function Editor({ feed }: { feed: Row<'feed'> | null }) {
           : undefined
       }
     >
-      {feed && catalogueFeed(feed.id) && <Notice text={t('feeding.typicalHint')} />}
+      {feed && catalogueFeed(feed.id) && <Callout text={t('feeding.typicalHint')} />}
       <Card look="grey">
         <FeedFields form={form} />
       </Card>

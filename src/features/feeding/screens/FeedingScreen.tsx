@@ -1,7 +1,7 @@
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { Blank, Loaded } from '@/components/common/States';
 import { Heading } from '@/components/common/Txt';
 import { ScrollPage } from '@/components/layout/Page';
@@ -59,7 +59,7 @@ export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
             <>
               <MealCard {...subject} />
               {isOutdated(plan.target, plan.weightKg) && (
-                <Notice
+                <Callout
                   tone="warning"
                   text={t('feeding.weightChanged')}
                   action={{
@@ -69,7 +69,7 @@ export function FeedingScreen({ animalId, groupId }: ScreenProps<'Feeding'>) {
                 />
               )}
               {plan.head === 0 ? (
-                <Notice title={t('feeding.noAnimals')} text={t('feeding.noAnimalsHint')} />
+                <Callout title={t('feeding.noAnimals')} text={t('feeding.noAnimalsHint')} />
               ) : (
                 <Card
                   title={

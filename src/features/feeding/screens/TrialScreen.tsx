@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { Txt } from '@/components/common/Txt';
 import { FieldRow } from '@/components/form/FieldFrame';
 import { NumberField } from '@/components/form/Fields';
@@ -78,7 +78,7 @@ function Editor({ plan, isGroup }: { plan: Plan; isGroup: boolean }) {
   return (
     <FormPage form={form} title={t('feeding.balance.title')}>
       <Button look="outline" icon="options-outline" label={t('feeding.balance.run')} onPress={runBalancer} />
-      {outcome && <Notice isAlert tone={outcome.isProposal ? 'good' : 'warning'} text={outcome.text} />}
+      {outcome && <Callout isAlert tone={outcome.isProposal ? 'good' : 'warning'} text={outcome.text} />}
       {own.map((row) => {
         const [feed, unit] = [feedName(row.feed, format), t(`units.${row.item.unit}`)];
         const { amount, min, max } = row.fields;

@@ -1,7 +1,7 @@
 import { Button } from '@/components/common/Button';
 import { Card, SummaryCard } from '@/components/common/Card';
 import { Headline } from '@/components/common/Headline';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { Line } from '@/components/common/Stack';
 import { Txt } from '@/components/common/Txt';
 import { AwaitPage, ScrollPage } from '@/components/layout/Page';
@@ -91,7 +91,7 @@ function Detail({ group, tally, unnamed }: NonNullable<Awaited<ReturnType<typeof
         caption={joinParts(...sexes, unnamed > 0 && `${t('groups.unnamed')} ${number(unnamed)}`)}
       />
       {blocked > 0 && through && (
-        <Notice
+        <Callout
           tone="warning"
           icon="hourglass"
           title={t('health.withdrawalThrough', { date: date(through) })}

@@ -1,5 +1,5 @@
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { DateField } from '@/components/form/Fields';
 import { AwaitPage, Page } from '@/components/layout/Page';
 import { showUndo } from '@/hooks/actions';
@@ -28,7 +28,7 @@ export function PickScreen({ groupId }: ScreenProps<'GroupPick'>) {
   const { ids } = form.values;
   const footer = (
     <>
-      {form.failure && <Notice isAlert tone="danger" text={form.failure} />}
+      {form.failure && <Callout isAlert tone="danger" text={form.failure} />}
       <DateField form={form} name="date" label={t('groups.memberSince')} />
       <Button label={t('common.save')} disabled={ids.length === 0} onPress={form.submit} />
     </>

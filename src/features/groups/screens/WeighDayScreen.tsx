@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { Line } from '@/components/common/Stack';
 import { Heading, Txt } from '@/components/common/Txt';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -157,7 +157,9 @@ function Scale({ groupId, first }: { groupId: string; first: AnimalRow | null })
           <Button label={t('common.save')} style={{ flex: 1 }} onPress={() => step(save)} />
         </Line>
       </Card>
-      {lastSaved && <Notice tone="good" icon="checkmark-circle" title={t('common.saved')} text={lastSaved} />}
+      {lastSaved && (
+        <Callout tone="good" icon="checkmark-circle" title={t('common.saved')} text={lastSaved} />
+      )}
     </ScrollPage>
   );
 }

@@ -1,4 +1,4 @@
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { joinParts } from '@/domain/text';
 import { useLiveQuery } from '@/hooks/queries';
 import { useToday } from '@/hooks/useToday';
@@ -18,7 +18,7 @@ export function CareNotices({ animalId }: { animalId: string }) {
   // Silence would read as "no allergies".
   if (isError)
     return (
-      <Notice
+      <Callout
         tone="danger"
         text={t('common.failure.screen')}
         action={{ label: t('common.retry'), onPress: refetch }}
@@ -32,10 +32,12 @@ export function CareNotices({ animalId }: { animalId: string }) {
   const withdrawals = data.withdrawals.map((withdrawal) => withdrawalText(withdrawal, format)).join('\n');
   return (
     <>
-      {allergies !== '' && <Notice tone="danger" title={t('health.allergies')} text={allergies} />}
-      {medication !== '' && <Notice icon="medical" title={t('health.currentMedication')} text={medication} />}
+      {allergies !== '' && <Callout tone="danger" title={t('health.allergies')} text={allergies} />}
+      {medication !== '' && (
+        <Callout icon="medical" title={t('health.currentMedication')} text={medication} />
+      )}
       {withdrawals !== '' && (
-        <Notice tone="warning" icon="hourglass" title={t('health.withdrawal')} text={withdrawals} />
+        <Callout tone="warning" icon="hourglass" title={t('health.withdrawal')} text={withdrawals} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { FormPage } from '@/components/form/FormShells';
 import { AwaitPage } from '@/components/layout/Page';
 import type { Db } from '@/db/database';
@@ -79,7 +79,7 @@ function Editor({ subject, event, groupId, fixedIds }: NonNullable<Awaited<Retur
   return (
     <FormPage form={form} title={t('health.event')} onDelete={event ? remove : undefined}>
       {groupId && event && (
-        <Notice icon="grid" title={t('health.groupEntry')} text={t('health.changesAll')} />
+        <Callout icon="grid" title={t('health.groupEntry')} text={t('health.changesAll')} />
       )}
       {groupId && <MembersField form={form} groupId={groupId} day={form.values.date} fixedIds={fixedIds} />}
       <HealthFields form={form} givesFood={mayGiveFood(subject)} />

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { Heading, Txt } from '@/components/common/Txt';
 import { ScrollPage } from '@/components/layout/Page';
 import { IS_PREVIEW } from '@/constants/build';
@@ -53,7 +53,7 @@ export function PaywallScreen() {
   return (
     <ScrollPage title={t('pro.title')} footer={footer}>
       {setback && (
-        <Notice
+        <Callout
           isAlert
           tone={setback.outcome === 'pending' ? 'info' : 'warning'}
           text={t(`pro.outcome.${setback.outcome}`)}
@@ -62,7 +62,7 @@ export function PaywallScreen() {
           }
         />
       )}
-      {!entitlements && <Notice tone="warning" text={t('pro.unavailable')} />}
+      {!entitlements && <Callout tone="warning" text={t('pro.unavailable')} />}
       <Card look="cream">
         <Heading>{t('pro.hero')}</Heading>
         <Txt>{blocked ? t(`pro.blocked.${blocked.kind}`) : t('pro.once')}</Txt>
@@ -72,7 +72,7 @@ export function PaywallScreen() {
           <ListRow key={benefit} bare icon="checkmark" title={t(`pro.benefits.${benefit}`)} />
         ))}
       </Card>
-      {IS_PREVIEW && <Notice text={t('pro.preview')} />}
+      {IS_PREVIEW && <Callout text={t('pro.preview')} />}
     </ScrollPage>
   );
 }

@@ -1,4 +1,4 @@
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { attempt } from '@/hooks/actions';
 import { useText } from '@/i18n/locale';
 import { notifier } from '@/services/notifier/notifier';
@@ -23,7 +23,7 @@ export function ReminderNotice() {
     unavailable: undefined,
   };
   return (
-    <Notice
+    <Callout
       tone={status === 'undetermined' ? 'info' : 'warning'}
       icon="notifications-off-outline"
       text={t(`schedule.notice.${status}`)}

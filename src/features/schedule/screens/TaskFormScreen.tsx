@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Notice } from '@/components/common/Notice';
+import { Callout } from '@/components/common/Callout';
 import { optionsOf } from '@/components/form/Choices';
 import { FieldRow } from '@/components/form/FieldFrame';
 import { ChoiceField, DateField, TextField } from '@/components/form/Fields';
@@ -70,7 +70,7 @@ function Editor({ task, groups }: NonNullable<Awaited<ReturnType<typeof load>>>)
       title={t('schedule.task')}
       onDelete={task ? () => deleteWithUndo('task', task.id) : undefined}
     >
-      {task?.doneAt && <Notice tone="good" text={t('schedule.doneAt', { time: dateTime(task.doneAt) })} />}
+      {task?.doneAt && <Callout tone="good" text={t('schedule.doneAt', { time: dateTime(task.doneAt) })} />}
       <Card look="grey">
         <TextField form={form} name="title" label={t('schedule.title')} autoFocus={!task} />
         <FieldRow>

@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** A tinted banner for something the user should know before going on. */
-export function Notice({ tone = 'info', icon, title, text, action, isAlert, children }: Props) {
+export function Callout({ tone = 'info', icon, title, text, action, isAlert, children }: Props) {
   const colours = tones[tone];
   const fallback = tone === 'warning' || tone === 'danger' ? 'alert-circle' : 'information-circle';
   return (
