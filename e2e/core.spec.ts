@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 
 import { button, field, inspect, radio, test, text } from './support';
 
+// West of Greenwich, a date that passed through UTC would show as the day before.
+test.use({ timezoneId: 'America/Los_Angeles' });
+
 test('an owner keeps one animal’s records, and they survive a reload', async ({ page }) => {
   await page.goto('/');
   await expect(button(page, 'Add your first animal')).toBeVisible();
@@ -11,6 +14,7 @@ test('an owner keeps one animal’s records, and they survive a reload', async (
   await radio(page, 'Ungulate').click();
   await radio(page, 'Cattle').click();
   await inspect(page, '02-form');
+  await field(page, 'Birth date').fill('2019-01-01');
   await button(page, 'Save').click();
 
   for (const [date, weight] of [
@@ -62,6 +66,7 @@ test('an owner keeps one animal’s records, and they survive a reload', async (
   await page.reload();
   await expect(button(page, /^Feeding plan.*Calf starter/)).toBeVisible();
   await expect(text(page, /38.6 °C/)).toBeVisible();
+  await expect(text(page, '1 Jan 2019')).toBeVisible();
   await inspect(page, '06-detail');
   await button(page, /^Measurements/).click();
   await expect(page.getByRole('img', { name: /Weight: 3 points, from 10 kg .* to 14 kg/ })).toBeVisible();

@@ -16,7 +16,8 @@ export interface Question<T extends string = string> {
 }
 
 interface Feedback {
-  toast: ToastMessage | null;
+  /** `hideAt` is fixed here, because each screen that comes into focus shows the toast anew. */
+  toast: (ToastMessage & { hideAt: number }) | null;
   question: (Question & { answer(value: string | null): void }) | null;
   /** The action that waits for the Paywall. */
   blocked: { kind: LimitedKind; resume(isPro: boolean): void } | null;
@@ -24,7 +25,10 @@ interface Feedback {
 
 export const useFeedback = create<Feedback>(() => ({ toast: null, question: null, blocked: null }));
 
-export const showToast = (toast: ToastMessage | null): void => useFeedback.setState({ toast });
+export function showToast(toast: ToastMessage | null): void {
+  const duration = toast?.action || toast?.isError ? 8000 : 3000;
+  useFeedback.setState({ toast: toast && { ...toast, hideAt: Date.now() + duration } });
+}
 
 /** Shows a dialog. Resolves with the choice, or null when it is dismissed. */
 export function ask<T extends string>(question: Question<T>): Promise<T | null> {

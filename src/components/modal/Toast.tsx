@@ -20,7 +20,7 @@ export function Toast({ atTop }: { atTop: boolean }) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => showToast(null), toast.action || toast.isError ? 8000 : 2500);
+    const timer = setTimeout(() => showToast(null), toast.hideAt - Date.now());
     return () => clearTimeout(timer);
   }, [toast]);
 

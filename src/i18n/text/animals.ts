@@ -9,7 +9,7 @@ export const animals = {
     'Keep health, weight and feeding in one place, offline and without an account.',
     'Gesundheit, Gewicht und Fütterung an einem Ort, offline und ohne Konto.',
   ],
-  search: ['Search name, tag or chip', 'Name, Ohrmarke oder Chip suchen'],
+  search: ['Search name, tag or chip', 'Name, Ohrmarke, Chip'],
   filters: ['Filters', 'Filter'],
   filtersOn: ['Filters, {{count}} active', 'Filter, {{count}} aktiv'],
   clearFilters: ['Clear filters', 'Filter zurücksetzen'],

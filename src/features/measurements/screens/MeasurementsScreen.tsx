@@ -55,7 +55,7 @@ export function MeasurementsScreen({ animalId }: ScreenProps<'Measurements'>) {
     <Page title={<SubjectTitle animalId={animalId} section={t('measurements.title')} />}>
       <Toolbar>
         <Choices
-          look="segments"
+          look="strip"
           label={t('measurements.title')}
           options={optionsOf(MEASUREMENT_KINDS, (value) => t(`measurements.kind.${value}`))}
           value={kind}
